@@ -1,0 +1,110 @@
+import findTimeZone from '@photostructure/tz-lookup';
+import { groupBy, round, sortBy, sumBy, uniq, uniqBy } from 'es-toolkit';
+
+import type { AirportRow, RegionRow, RunwayRow } from '../../src/lib/airports/airportRow';
+import { GENERIC_WORDS, splitSearchWords } from '../../src/lib/airports/searchWords';
+import type { Coordinates } from '../../src/lib/geo/greatCircle';
+import { MODEL_EPOCH_YEAR } from '../../src/lib/magnetic/coefficients.generated';
+import { getMagneticVariationDeg } from '../../src/lib/magnetic/magneticVariation';
+import { buildRunwayRow } from './buildRunwayRow';
+import { shortenAirportName, shortenCityName } from './names';
+import { AIRPORT_OVERRIDES } from './overrides';
+import type { AirportRecord, RunwayRecord, SourceTables } from './readSourceTables';
+
+const SIZE_INDEX_BY_TYPE: Record<string, 0 | 1 | 2> = { large_airport: 0, medium_airport: 1, small_airport: 2 };
+const POSITION_DECIMALS = 4;
+/** A fixed date keeps the output reproducible. */
+const VARIATION_TIME_MS = Date.UTC(MODEL_EPOCH_YEAR, 0);
+
+interface SelectedAirport {
+  icao: string;
+  sizeIndex: 0 | 1 | 2;
+  position: Coordinates;
+  runways: RunwayRow[];
+  record: AirportRecord;
+}
+
+export interface AirportTable {
+  /** Sorted by rank, largest airport first. */
+  rows: AirportRow[];
+  regions: RegionRow[];
+  /** The search words of each row, starting with its ICAO code. */
+  searchLines: string[];
+}
+
+function selectCode(record: AirportRecord): string | undefined {
+  const isStationCode = (code: string): boolean =>
+    /^[KCE][A-Z0-9]{3}$/.test(code) || (record.type !== 'small_airport' && /^[A-Z]{4}$/.test(code));
+  return record.icao_code || [record.gps_code, record.ident].find(isStationCode);
+}
+
+function getLengthM([, , , lengthM]: RunwayRow): number {
+  return lengthM ?? 0;
+}
+
+function selectAirport(record: AirportRecord, runwayRecords: RunwayRecord[]): SelectedAirport | null {
+  const icao = selectCode(record);
+  const sizeIndex = SIZE_INDEX_BY_TYPE[record.type];
+  if (icao === undefined || sizeIndex === undefined) return null;
+
+  const position = {
+    lat: round(record.latitude_deg, POSITION_DECIMALS),
+    lon: round(record.longitude_deg, POSITION_DECIMALS),
+  };
+  const variationDeg = getMagneticVariationDeg(position, VARIATION_TIME_MS);
+  const runways = runwayRecords
+    .map((runwayRecord) => buildRunwayRow(runwayRecord, position, variationDeg))
+    .filter((runway) => runway !== null)
+    .sort((first, second) => getLengthM(second) - getLengthM(first));
+  return { icao, sizeIndex, position, runways: uniqBy(runways, ([firstIdent]) => firstIdent), record };
+}
+
+function rankAirports(airports: SelectedAirport[]): SelectedAirport[] {
+  return sortBy(airports, [
+    ({ sizeIndex }) => sizeIndex,
+    ({ record }) => (record.scheduled_service === 'yes' ? 0 : 1),
+    ({ runways }) => -sumBy(runways, getLengthM),
+    ({ icao }) => icao,
+  ]);
+}
+
+function buildSearchLine({ icao, record }: SelectedAirport): string {
+  const keywords = record.type === 'large_airport' ? record.keywords : '';
+  const text = [icao, record.iata_code, record.name, record.municipality, keywords].join(' ');
+  // "O'Hare" is indexed as "ohare", "o" and "hare", so that it is found with or without its apostrophe.
+  const words = splitSearchWords(`${text} ${text.replace(/['’]/g, ' ')}`);
+  return uniq(words.filter((word) => !GENERIC_WORDS.includes(word))).join(' ');
+}
+
+export function buildAirportTable(source: SourceTables): AirportTable {
+  const runwaysByAirportId = groupBy(source.runways, (runway) => runway.airport_ref);
+  const countryByCode = new Map(source.countries.map(({ code, name }) => [code, name]));
+  const candidates = source.airports
+    .map((record) =>
+      selectAirport({ ...record, ...AIRPORT_OVERRIDES[record.ident] }, runwaysByAirportId[record.id] ?? []),
+    )
+    .filter((airport) => airport !== null);
+  const airports = uniqBy(rankAirports(candidates), ({ icao }) => icao);
+
+  const regions: RegionRow[] = [];
+  function registerRegion(countryCode: string, timeZone: string): number {
+    const index = regions.findIndex(([code, , zone]) => code === countryCode && zone === timeZone);
+    if (index >= 0) return index;
+    regions.push([countryCode, countryByCode.get(countryCode) ?? countryCode, timeZone]);
+    return regions.length - 1;
+  }
+
+  const rows = airports.map(({ icao, sizeIndex, position, runways, record }): AirportRow => [
+    icao,
+    record.iata_code || null,
+    shortenAirportName(record.name),
+    shortenCityName(record.municipality),
+    registerRegion(record.iso_country, findTimeZone(position.lat, position.lon)),
+    sizeIndex,
+    position.lat,
+    position.lon,
+    record.elevation_ft,
+    runways,
+  ]);
+  return { rows, regions, searchLines: airports.map(buildSearchLine) };
+}
