@@ -24,14 +24,7 @@ const runwayConditionSchema = z
 const atisSpanSchema = z
   .object({
     ...textRangeSchema.shape,
-    kind: z.enum([
-      'activeRunway',
-      'closure',
-      'windShear',
-      'lowVisibility',
-      'poorBraking',
-      'lowConditionCode',
-    ]),
+    kind: z.enum(['activeRunway', 'closure', 'windShear', 'lowVisibility', 'poorBraking', 'lowConditionCode']),
   })
   .meta({ id: 'AtisSpan', description: 'Offsets in the line; sorted and never overlapping.' });
 
@@ -53,14 +46,12 @@ const atisTopicSchema = z
   ])
   .meta({ id: 'AtisTopic' });
 
-const atisFactSchema = z
-  .object({ ...textRangeSchema.shape, topic: atisTopicSchema, value: z.string() })
-  .meta({
-    id: 'AtisFact',
-    description:
-      'A topic differs between two reports when its sets of values differ. ' +
-      'The value is for comparison only; offsets are in the line.',
-  });
+const atisFactSchema = z.object({ ...textRangeSchema.shape, topic: atisTopicSchema, value: z.string() }).meta({
+  id: 'AtisFact',
+  description:
+    'A topic differs between two reports when its sets of values differ. ' +
+    'The value is for comparison only; offsets are in the line.',
+});
 
 const atisLineSchema = z
   .object({ text: z.string(), spans: z.array(atisSpanSchema), facts: z.array(atisFactSchema) })

@@ -1,8 +1,6 @@
 import { z } from 'zod';
 
-export const flightCategorySchema = z
-  .enum(['VFR', 'MVFR', 'IFR', 'LIFR'])
-  .meta({ id: 'FlightCategory' });
+export const flightCategorySchema = z.enum(['VFR', 'MVFR', 'IFR', 'LIFR']).meta({ id: 'FlightCategory' });
 
 export const valueQualifierSchema = z
   .enum(['lessThan', 'moreThan'])

@@ -1,9 +1,5 @@
 import { z } from 'zod';
-import {
-  conditionsSchema,
-  flightCategorySchema,
-  textRangeSchema,
-} from '../conditions/conditions.schema.js';
+import { conditionsSchema, flightCategorySchema, textRangeSchema } from '../conditions/conditions.schema.js';
 
 const tafChangeSchema = z
   .object({
