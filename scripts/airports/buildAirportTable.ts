@@ -1,12 +1,12 @@
 import findTimeZone from '@photostructure/tz-lookup';
-import { groupBy, round, sortBy, sumBy, uniq, uniqBy } from 'es-toolkit';
+import { groupBy, round, sortBy, sumBy, uniqBy } from 'es-toolkit';
 
 import type { AirportRow, RegionRow, RunwayRow } from '../../src/lib/airports/airportRow';
-import { GENERIC_WORDS, splitSearchWords } from '../../src/lib/airports/searchWords';
 import type { Coordinates } from '../../src/lib/geo/greatCircle';
 import { MODEL_EPOCH_YEAR } from '../../src/lib/magnetic/coefficients.generated';
 import { getMagneticVariationDeg } from '../../src/lib/magnetic/magneticVariation';
 import { buildRunwayRow } from './buildRunwayRow';
+import { buildSearchLine } from './buildSearchLine';
 import { shortenAirportName, shortenCityName } from './names';
 import { AIRPORT_OVERRIDES } from './overrides';
 import type { AirportRecord, RunwayRecord, SourceTables } from './readSourceTables';
@@ -28,7 +28,7 @@ export interface AirportTable {
   /** Sorted by rank, largest airport first. */
   rows: AirportRow[];
   regions: RegionRow[];
-  /** The search words of each row, starting with its ICAO code. */
+  /** The search index line of each row. */
   searchLines: string[];
 }
 
@@ -68,14 +68,6 @@ function rankAirports(airports: SelectedAirport[]): SelectedAirport[] {
   ]);
 }
 
-function buildSearchLine({ icao, record }: SelectedAirport): string {
-  const keywords = record.type === 'large_airport' ? record.keywords : '';
-  const text = [icao, record.iata_code, record.name, record.municipality, keywords].join(' ');
-  // "O'Hare" is indexed as "ohare", "o" and "hare", so that it is found with or without its apostrophe.
-  const words = splitSearchWords(`${text} ${text.replace(/['’]/g, ' ')}`);
-  return uniq(words.filter((word) => !GENERIC_WORDS.includes(word))).join(' ');
-}
-
 export function buildAirportTable(source: SourceTables): AirportTable {
   const runwaysByAirportId = groupBy(source.runways, (runway) => runway.airport_ref);
   const countryByCode = new Map(source.countries.map(({ code, name }) => [code, name]));
@@ -106,5 +98,5 @@ export function buildAirportTable(source: SourceTables): AirportTable {
     record.elevation_ft,
     runways,
   ]);
-  return { rows, regions, searchLines: airports.map(buildSearchLine) };
+  return { rows, regions, searchLines: airports.map(({ icao, record }) => buildSearchLine(icao, record)) };
 }

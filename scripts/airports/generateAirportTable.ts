@@ -39,8 +39,8 @@ const tableSource =
   formatConstant('AIRPORT_LINES', 'One JSON `AirportRow` a line, largest first.', table.rows.map(toEmbeddedJson));
 const searchSource = formatConstant(
   'SEARCH_INDEX',
-  'The search words of one airport a line, largest first. A space precedes every word.',
-  table.searchLines.map((line) => ` ${line}`).concat(''),
+  'One airport a line, largest first. `searchWords.ts` describes the line format.',
+  [...table.searchLines, ''],
 );
 const version = createHash('sha256').update(tableSource).digest('hex').slice(0, VERSION_LENGTH);
 
