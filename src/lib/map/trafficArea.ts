@@ -1,0 +1,32 @@
+import { normalizeSignedDeg } from '@/lib/geo/angles';
+
+import { getViewportRadiusNm, type MapViewport } from './camera';
+
+/** The parameters of `GET /traffic`. */
+export interface TrafficArea {
+  lat: number;
+  lon: number;
+  nm: number;
+}
+
+const CENTER_STEP_DEG = 0.25;
+/** Half the diagonal of a 0.25° cell at the equator. A constant, so that the radius does not reveal the true centre. */
+const ROUNDING_MARGIN_NM = 11;
+/** Few distinct radii keep a small zoom from starting a request. */
+const RADIUS_STEP_NM = 25;
+const MAX_RADIUS_NM = 250;
+
+function roundToCenterStep(angleDeg: number): number {
+  // Adding 0 turns -0 into 0.
+  return Math.round(angleDeg / CENTER_STEP_DEG) * CENTER_STEP_DEG + 0;
+}
+
+/** Returns the circle that covers the viewport, up to `radiusSettingNm` from its centre. */
+export function getTrafficArea(viewport: MapViewport, radiusSettingNm: number): TrafficArea {
+  const viewportRadiusNm = Math.ceil(getViewportRadiusNm(viewport) / RADIUS_STEP_NM) * RADIUS_STEP_NM;
+  return {
+    lat: roundToCenterStep(viewport.center.lat),
+    lon: normalizeSignedDeg(roundToCenterStep(viewport.center.lon)),
+    nm: Math.min(Math.min(viewportRadiusNm, radiusSettingNm) + ROUNDING_MARGIN_NM, MAX_RADIUS_NM),
+  };
+}
