@@ -1,0 +1,91 @@
+import type { WeatherProfile } from './weather-profile.js';
+
+/** Airports chosen to show every flight category and ATIS state. Seeded values fill what a profile leaves out. */
+export const FEATURED_PROFILES: Record<string, Partial<WeatherProfile>> = {
+  EHAM: {
+    wind: { directionDeg: 210, speedKt: 18, gustKt: 28, variationDeg: 30 },
+    sky: 'lightRain',
+    temperatureC: 9,
+    qnhHpa: 1002,
+    runways: { arrival: ['18R'], departure: ['24'] },
+    metarAgeMinutes: 12,
+    forecast: [
+      { kind: 'TEMPO', startHour: 3, durationHours: 2, sky: 'rain' },
+      { kind: 'BECMG', startHour: 5, sky: 'rain', wind: { directionDeg: 230, speedKt: 22, gustKt: 34 } },
+      { kind: 'PROB30', startHour: 5, durationHours: 3, sky: 'heavyRain' },
+      { kind: 'FM', startHour: 8, sky: 'lightRain', wind: { directionDeg: 270, speedKt: 16 } },
+      { kind: 'FM', startHour: 10, sky: 'cloudy', wind: { directionDeg: 290, speedKt: 12 } },
+    ],
+    atis: {
+      letters: { arrival: 'R', departure: 'G' },
+      ageMinutes: 12,
+      runwayCondition: '5/5/5 WET/WET/WET',
+      notices: ['RWY 09 CLOSED'],
+    },
+  },
+  KJFK: {
+    wind: { directionDeg: 270, speedKt: 12 },
+    sky: 'fair',
+    temperatureC: -1,
+    qnhHpa: 1021,
+    runways: { arrival: ['31R'], departure: ['31L'] },
+    metarAgeMinutes: 16,
+    forecast: [{ kind: 'FM', startHour: 7, sky: 'cloudy', wind: { directionDeg: 310, speedKt: 15, gustKt: 23 } }],
+    atis: { letters: { combined: 'K' }, ageMinutes: 16, notices: ['BIRD ACTIVITY NEAR THE AIRPORT'] },
+  },
+  VHHH: {
+    wind: { directionDeg: 110, speedKt: 7 },
+    sky: 'fair',
+    temperatureC: 17,
+    qnhHpa: 1019,
+    runways: { arrival: ['07C'], departure: ['07R'] },
+    forecast: [{ kind: 'BECMG', startHour: 8, sky: 'haze', wind: { directionDeg: 60, speedKt: 10 } }],
+    atis: { letters: { arrival: 'H', departure: 'Q' }, ageMinutes: 28, notices: ['RWY 07L CLSD'] },
+  },
+  EGLL: {
+    wind: { directionDeg: 80, speedKt: 3 },
+    sky: 'fog',
+    temperatureC: 4,
+    qnhHpa: 1031,
+    runways: { arrival: ['09L'], departure: ['09R'] },
+    forecast: [
+      { kind: 'FM', startHour: 4, sky: 'mist' },
+      { kind: 'FM', startHour: 6, sky: 'fair', wind: { directionDeg: 120, speedKt: 8 } },
+    ],
+    atis: { letters: { arrival: 'T' }, ageMinutes: 77, notices: ['LOW VISIBILITY PROCEDURES IN FORCE'] },
+  },
+  CYYZ: {
+    wind: { directionDeg: 320, speedKt: 16, gustKt: 24 },
+    sky: 'snow',
+    temperatureC: -6,
+    runways: { arrival: ['33L'], departure: ['33R'] },
+    atis: {
+      letters: { combined: 'D' },
+      ageMinutes: 9,
+      runwayCondition: '3/3/2 COMPACTED SNOW',
+      notices: ['RWY 06R CLSD', 'BRAKING ACTION POOR'],
+    },
+  },
+  KSEA: {
+    wind: { directionDeg: 220, speedKt: 17, gustKt: 26 },
+    sky: 'rain',
+    temperatureC: 8,
+    runways: { arrival: ['16R', '16C'], departure: ['16L'] },
+    atis: { letters: { combined: 'B' }, ageMinutes: 21, notices: ['LOW LEVEL WIND SHEAR ADVISORIES IN EFFECT'] },
+  },
+  KATL: { sky: 'thunderstorm', atis: { letters: { arrival: 'M', departure: 'Z' }, ageMinutes: 6 } },
+  LEMD: {
+    wind: { directionDeg: null, speedKt: 3 },
+    sky: 'clear',
+    atis: { letters: { combined: 'E' }, ageMinutes: 19 },
+  },
+  LSZH: {
+    wind: { directionDeg: null, speedKt: 0 },
+    sky: 'mist',
+    atis: { letters: { departure: 'W' }, ageMinutes: 24 },
+  },
+  LFPG: { sky: 'cloudy', atis: { letters: { combined: 'N' }, ageMinutes: 190 } },
+  EHRD: { sky: 'lightRain', temperatureC: 9, qnhHpa: 1002, atis: null },
+  LPMA: { metarAgeMinutes: 135, atis: null },
+  EHHV: { metarAgeMinutes: null, forecast: null, atis: null },
+};
