@@ -1,0 +1,10 @@
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const RADIUS = { tile: 10, button: 14, card: 16, sheet: 24, pill: 999 } as const;
+
+export const MIN_TARGET_SIZE = 44;
+
+/** Widest column of text or controls; wider windows centre it. */
+export const MAX_CONTENT_WIDTH = 680;
+
+export const PRESSED_OPACITY = 0.6;
