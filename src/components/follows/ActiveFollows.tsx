@@ -1,0 +1,3 @@
+export function ActiveFollows(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AirportAlerts(_props: { icao: string }): null {
+  return null;
+}

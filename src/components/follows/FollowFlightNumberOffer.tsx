@@ -1,0 +1,3 @@
+export function FollowFlightNumberOffer(_props: { query: string; onClose: () => void }): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { AircraftPosition } from '@/services/api/generated/types.gen';
+
+export function AddToHistoryButton(_props: { position: AircraftPosition }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AirframeScreen(): null {
+  return null;
+}

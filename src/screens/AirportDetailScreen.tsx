@@ -1,0 +1,3 @@
+export function AirportDetailScreen(): null {
+  return null;
+}

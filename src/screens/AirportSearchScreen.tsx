@@ -1,0 +1,3 @@
+export function AirportSearchScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AirportsScreen(): null {
+  return null;
+}

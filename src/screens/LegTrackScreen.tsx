@@ -1,0 +1,3 @@
+export function LegTrackScreen(): null {
+  return null;
+}
