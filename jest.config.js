@@ -1,6 +1,8 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const ES_MODULE_PACKAGES = [
+  'fast-check',
+  'pure-rand',
   'supercluster',
   'kdbush',
   'suncalc',

@@ -1,4 +1,7 @@
 import { setUpTests } from 'react-native-reanimated';
+import { dismissStorageProblem } from '@/services/storage/storageProblems';
+import { erasePersistedData } from '@/stores/persistedStore';
+import { dismissToast } from '@/stores/toastStore';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -7,3 +10,9 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 
 setUpTests();
+
+beforeEach(async () => {
+  await erasePersistedData();
+  dismissToast();
+  dismissStorageProblem();
+});
