@@ -29,6 +29,7 @@ export const slotFlightSchema = z
     gateState: z.enum(['open', 'boarding', 'closing', 'closed']).nullable().describe('Set while `status` is boarding'),
     belt: z.string().nullable(),
     fetchedAt: timeSchema.describe('Time of the last complete poll of the board'),
+    isStale: z.boolean().describe('The latest poll of the board failed'),
     focus: z.boolean().describe('The request named this flight, so its slot times were looked up'),
     tobt: timeSchema.nullable(),
     tsat: timeSchema.nullable(),

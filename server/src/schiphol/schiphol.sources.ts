@@ -7,6 +7,8 @@ export interface TimeRange {
 
 /** An operating flight as a board source reports it. Flight numbers have no leading zeros. */
 export interface BoardRecord {
+  /** The source's own id, which survives a change of schedule. */
+  sourceId: string;
   flightNo: string;
   codeshares: string[];
   direction: FlightDirection;
@@ -31,8 +33,8 @@ export interface BoardSource {
 export type SlotTimes = Pick<SlotFlight, 'tobt' | 'tsat' | 'stand' | 'runway'>;
 
 export interface SlotTimeSource {
-  readonly requestsPerMinute: number;
-  /** Resolves with null when the reply has no readable slot times for `flight`; rejects when the request fails. */
+  readonly lookupsPerMinute: number;
+  /** Resolves with null when the source has no page for `flight`; rejects when the source fails. */
   fetchSlotTimes(flight: SlotFlight): Promise<SlotTimes | null>;
 }
 
