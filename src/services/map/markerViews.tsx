@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import type { LabelMarker } from '@/lib/map/markers';
+import { getTint } from '@/theme/colors';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/theme/metrics';
+import { createThemedStyles, useColors } from '@/theme/themeContext';
+import { FONTS, TEXT_STYLES } from '@/theme/typography';
+
+// The content of the markers that are not images. Each surface positions them in its own way.
+
+const MAX_FONT_SCALE = 1.3;
+const LARGE_CLUSTER_SIZE = 100;
+
+/** The bottom centre of this view is the labelled position. */
+export function LabelView({ kind, title, status, statusColor, detail }: LabelMarker): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <View style={styles.label}>
+      <View style={styles.bubble}>
+        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={1} style={styles.title}>
+          {title}
+          {status !== null && <Text style={{ color: colors[statusColor ?? 'secondary'] }}>{`  ${status}`}</Text>}
+          {detail !== null && <Text style={styles.detail}>{`  ${detail}`}</Text>}
+        </Text>
+      </View>
+      <View style={kind === 'airport' ? styles.stem : styles.symbolClearance} />
+    </View>
+  );
+}
+
+export function ClusterView({ aircraftCount }: { aircraftCount: number }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.clusterTarget}>
+      <View style={[styles.cluster, aircraftCount >= LARGE_CLUSTER_SIZE && styles.largeCluster]}>
+        <Text allowFontScaling={false} style={styles.count}>
+          {aircraftCount}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function UserPositionView(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.userHalo}>
+      <View style={styles.userDot} />
+    </View>
+  );
+}
+
+const CENTERED = { alignItems: 'center', justifyContent: 'center' } as const;
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    label: { alignItems: 'center', justifyContent: 'flex-end', minHeight: MIN_TARGET_SIZE },
+    bubble: {
+      paddingHorizontal: SPACING.sm,
+      paddingVertical: 5,
+      borderRadius: RADIUS.tile,
+      borderWidth: 1,
+      borderColor: getTint(colors.secondary, 0.4),
+      backgroundColor: colors.card,
+    },
+    title: { ...TEXT_STYLES.caption, fontFamily: FONTS.heavy, color: colors.foreground },
+    detail: { fontFamily: FONTS.semibold },
+    stem: { width: 1.5, height: 17, backgroundColor: colors.secondary },
+    symbolClearance: { height: 17 },
+    clusterTarget: { ...CENTERED, width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE },
+    cluster: {
+      ...CENTERED,
+      width: 30,
+      height: 30,
+      borderRadius: RADIUS.pill,
+      borderWidth: 1.5,
+      borderColor: colors.accent,
+      backgroundColor: colors.card,
+    },
+    largeCluster: { width: 40, height: 40 },
+    count: { ...TEXT_STYLES.caption, fontFamily: FONTS.bold, color: colors.foreground },
+    userHalo: {
+      ...CENTERED,
+      width: 30,
+      height: 30,
+      borderRadius: RADIUS.pill,
+      backgroundColor: getTint(colors.accent, 0.25),
+    },
+    userDot: {
+      width: 14,
+      height: 14,
+      borderRadius: RADIUS.pill,
+      borderWidth: 2,
+      borderColor: colors.card,
+      backgroundColor: colors.accent,
+    },
+  }),
+);
