@@ -1,0 +1,70 @@
+import { compact } from 'es-toolkit';
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useIsPinLimitReached, useIsPinned } from '@/hooks/usePinnedAirports';
+import type { Airport } from '@/lib/airports/airport';
+import { formatDistance } from '@/lib/format/units';
+import { RADIUS, SPACING } from '@/theme/metrics';
+import { createThemedStyles, useColors } from '@/theme/themeContext';
+
+export const CODE_TILE_SIZE = { width: 64, height: 46 };
+
+interface AirportResultRowProps {
+  airport: Airport;
+  distanceNm?: number;
+  onPress: (airport: Airport) => void;
+}
+
+export function AirportResultRow({ airport, distanceNm, onPress }: AirportResultRowProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const isPinned = useIsPinned(airport.icao);
+  const ActionIcon = useIsPinLimitReached() ? ChevronRight : Plus;
+  const distance = distanceNm === undefined ? null : formatDistance(distanceNm);
+  const description = compact([distance, compact([airport.city, airport.country]).join(', ')]).join(' · ');
+
+  return (
+    <Touchable
+      aria-label={compact([airport.icao, airport.name, description, isPinned && 'pinned']).join(', ')}
+      style={styles.row}
+      onPress={() => onPress(airport)}
+    >
+      <View style={styles.codes}>
+        <Text variant="strong" maxFontSizeMultiplier={1.4}>
+          {airport.icao}
+        </Text>
+        {airport.iata !== null && (
+          <Text variant="label" maxFontSizeMultiplier={1.4}>
+            {airport.iata}
+          </Text>
+        )}
+      </View>
+      <View style={styles.names}>
+        <Text variant="strong">{airport.name}</Text>
+        <Text variant="support">{description}</Text>
+      </View>
+      {isPinned ? <Check size={20} color={colors.good} /> : <ActionIcon size={20} color={colors.accent} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 2 },
+    codes: {
+      minWidth: CODE_TILE_SIZE.width,
+      minHeight: CODE_TILE_SIZE.height,
+      alignItems: 'center',
+      justifyContent: 'center',
+      paddingHorizontal: SPACING.xs,
+      borderRadius: RADIUS.tile,
+      backgroundColor: colors.muted,
+    },
+    names: { flex: 1, gap: 1 },
+  }),
+);

@@ -1,0 +1,61 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { getTint } from '@/theme/colors';
+import { RADIUS, SPACING } from '@/theme/metrics';
+import { useColors } from '@/theme/themeContext';
+import { Text } from './Text';
+
+/** A shorter swipe springs back. */
+const DELETE_THRESHOLD = 96;
+const SPRING_OPTIONS = { mass: 1, damping: 50, stiffness: 600, energyThreshold: 1e-4 };
+
+interface SwipeToDeleteProps {
+  /** Shown behind the row, such as "Remove". */
+  label: string;
+  /** Called once the row has left the screen. The caller also offers it as an accessibility action. */
+  onDelete: () => void;
+  children: ReactNode;
+}
+
+function DeleteBackdrop({ label, offsetX }: { label: string; offsetX: SharedValue<number> }): ReactElement {
+  const colors = useColors();
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: Math.min(1, -offsetX.get() / DELETE_THRESHOLD) }));
+  return (
+    <Animated.View aria-hidden style={[styles.backdrop, { backgroundColor: getTint(colors.urgent) }, fadeStyle]}>
+      <Trash size={20} color={colors.urgent} />
+      <Text variant="caption" color="urgent">
+        {label}
+      </Text>
+    </Animated.View>
+  );
+}
+
+export function SwipeToDelete({ label, onDelete, children }: SwipeToDeleteProps): ReactElement {
+  return (
+    <Swipeable
+      rightThreshold={DELETE_THRESHOLD}
+      overshootRight={false}
+      animationOptions={SPRING_OPTIONS}
+      containerStyle={styles.container}
+      renderRightActions={(_progress, offsetX) => <DeleteBackdrop label={label} offsetX={offsetX} />}
+      onSwipeableOpen={() => onDelete()}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { borderRadius: RADIUS.card },
+  backdrop: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+    paddingRight: SPACING.lg,
+  },
+});
