@@ -1,0 +1,124 @@
+import { capitalize, uniq } from 'es-toolkit';
+import type { TextRange } from '../conditions/conditions.schema.js';
+import type { RunwayCondition } from './atis.schema.js';
+import { type ClassifiedClause, continuesList, isActive } from './runway-use.js';
+import { countWords, getTextRange, joinWords, type Token } from './tokens.js';
+
+/** A condition code in the text. Its range covers the digits. */
+export interface ConditionReport extends TextRange {
+  /** Empty if the code is for all runways or names none. */
+  runways: string[];
+  code: string;
+  contaminant: string | null;
+}
+
+interface CodeMatch {
+  code: string;
+  startIndex: number;
+  endIndex: number;
+}
+
+const LOOKAHEAD_WORD_COUNT = 40;
+
+const KEYWORD = /^(?:(?:COND|RWY|SFC) CODE|RWYCC|RCC|SCC|CC|FICON|RSCD?|RCR|RCAM)\b/;
+/** Words between a keyword and its digits. */
+const CODE_PREFIX = /^(?: (?:[.,:-]|FOR|ALL|RWY|IS|ARE|OF|FICON|(?:AT )?(?:TIME )?\d{4}Z?))* /;
+const THIRD_LABEL = '(?:(?:FIRST|SECOND|THIRD|LAST|PART|TDZ|TOUCHDOWN|MID|MIDPOINT|END|ROLLOUT|AND|[.,:/-]) )*';
+const THREE_DIGITS = new RegExp(`^${THIRD_LABEL}([0-6]) ?${THIRD_LABEL}([0-6]) ?${THIRD_LABEL}([0-6])(?= |$)`);
+const ONE_DIGIT = /^([0-6])(?= |$)(?! (?:MM|PCT|\/))/;
+const SLASHED_CODE = /^\d \/ \d \/ \d/;
+const WIND_DIRECTION = /^(?:[,:-] )*(?:[0-3]\d0|\d{3} (?:\/|DEG|AT \d\d?\b))/;
+
+/** Words between a runway and the keyword of its own code. */
+const REPORT_PREFIX =
+  /^(?:(?:[.,:-]|RWY|SFC|FIELD|COND|REPORT|REPORTED|RCR|RSCD?|ISSUED|OBSERVED|AT|TIME|IS|WET|DRY|UTC|Z|(?:AT)?\d{4,8}Z?)(?: |$))*$/;
+
+const CONTAMINANT =
+  /\b(?:SLIPPERY (?:WHEN )?WET|(?:DRY|WET|COMPACTED) SNOW|WET ICE|STANDING WATER|SLUSH|FROST|ICE|SNOW|WET|DAMP|DRY)\b/g;
+const DESCRIPTION_END = /\b(?:TWY|APRONS?|RAMP|TRL|TRANSITION|WIND|VIS|REMAIN\w+|ADZYS|ADVZYS)\b/;
+
+export function findConditionReports(tokens: Token[], clauses: ClassifiedClause[]): ConditionReport[] {
+  const keywordIndexes = [...tokens.keys()].filter((index) => KEYWORD.test(joinWords(tokens, index, index + 2)));
+  const afterKeyword = keywordIndexes.flatMap((index) => {
+    const match = readCodeAfterKeyword(tokens, index);
+    return match ? [createReport(tokens, clauses, match, findNamedRunways(tokens, clauses, index))] : [];
+  });
+  // `RSC 15R 5/5/5` names the runway between the keyword and the digits, and one keyword can head several runways.
+  const afterRunway = clauses.flatMap(({ mention, after }) => {
+    const followsKeyword = mention.startIndex > (keywordIndexes[0] ?? Infinity);
+    const isCode = SLASHED_CODE.test(after) || (followsKeyword && !WIND_DIRECTION.test(after));
+    const match = isCode ? readCode(tokens, mention.endIndex, THREE_DIGITS) : null;
+    return match ? [createReport(tokens, clauses, match, mention.runways)] : [];
+  });
+  return [...afterKeyword, ...afterRunway].toSorted((first, second) => first.start - second.start);
+}
+
+/** Gives each runway its code. A code with no runway applies to each of `activeRunways` without one of its own. */
+export function listRunwayConditions(reports: ConditionReport[], activeRunways: string[]): RunwayCondition[] {
+  const namedRunways = new Set(reports.flatMap(({ runways }) => runways));
+  const otherRunways = activeRunways.length > 0 ? activeRunways.filter((runway) => !namedRunways.has(runway)) : ['ALL'];
+  const conditions = new Map<string, RunwayCondition>();
+  for (const { runways, code, contaminant } of reports) {
+    for (const runway of runways.length > 0 ? runways : otherRunways) {
+      conditions.set(`${runway} ${code}`, { runway, code, contaminant, source: 'atis' });
+    }
+  }
+  return [...conditions.values()];
+}
+
+function readCodeAfterKeyword(tokens: Token[], keywordIndex: number): CodeMatch | null {
+  const words = joinWords(tokens, keywordIndex, keywordIndex + LOOKAHEAD_WORD_COUNT);
+  const keyword = KEYWORD.exec(words)?.[0] ?? '';
+  const prefix = CODE_PREFIX.exec(words.slice(keyword.length))?.[0] ?? '';
+  const codeIndex = keywordIndex + countWords(keyword) + countWords(prefix);
+  // After RSC, RCR or RWY, a single digit is a runway number or a friction reading.
+  const allowsOneDigit = !/^(?:RSC|RCR)/.test(keyword) && !prefix.endsWith('RWY ');
+  return readCode(tokens, codeIndex, THREE_DIGITS) ?? (allowsOneDigit ? readCode(tokens, codeIndex, ONE_DIGIT) : null);
+}
+
+function readCode(tokens: Token[], startIndex: number, pattern: RegExp): CodeMatch | null {
+  const match = pattern.exec(joinWords(tokens, startIndex, startIndex + LOOKAHEAD_WORD_COUNT));
+  if (!match) return null;
+  const [words, first, second = first, third = first] = match;
+  return { code: `${first}/${second}/${third}`, startIndex, endIndex: startIndex + countWords(words) };
+}
+
+/** Returns the runways that lead up to the keyword at `keywordIndex`, as in `RWY 30L, RWY 30R CONDITION CODES`. */
+function findNamedRunways(tokens: Token[], clauses: ClassifiedClause[], keywordIndex: number): string[] {
+  const lastIndex = clauses.findLastIndex(({ mention }) => mention.endIndex <= keywordIndex);
+  const last = clauses[lastIndex];
+  if (!last) return [];
+
+  const link = joinWords(tokens, last.mention.endIndex, keywordIndex);
+  const endsOtherSentence = isActive(last) && last.leadIn !== '' && link.startsWith('.');
+  if (!REPORT_PREFIX.test(link) || endsOtherSentence) return [];
+
+  const firstIndex = clauses.findLastIndex(
+    (clause, index) => index <= lastIndex && !(continuesList(clause) && clauses[index - 1]?.use === null),
+  );
+  return clauses.slice(firstIndex, lastIndex + 1).flatMap(({ mention }) => mention.runways);
+}
+
+function createReport(
+  tokens: Token[],
+  clauses: ClassifiedClause[],
+  { code, startIndex, endIndex }: CodeMatch,
+  runways: string[],
+): ConditionReport {
+  const otherRunway = clauses.find(
+    ({ mention }) => mention.startIndex >= endIndex && !mention.runways.some((runway) => runways.includes(runway)),
+  );
+  const limitIndex = Math.min(endIndex + LOOKAHEAD_WORD_COUNT, otherRunway?.mention.startIndex ?? Infinity);
+  const contaminant = describeContaminant(joinWords(tokens, endIndex, limitIndex));
+  return { runways, code, contaminant, ...getTextRange(tokens, startIndex, endIndex) };
+}
+
+/** Lists the contaminants of the first sentence in `words` that names any. */
+function describeContaminant(words: string): string | null {
+  const [description = ''] = words.replaceAll(/\bDE (?:- )?ICE\b/g, '').split(DESCRIPTION_END, 1);
+  const contaminants = description
+    .split(' . ')
+    .map((sentence) => sentence.match(CONTAMINANT))
+    .find((matches) => matches !== null);
+  return contaminants ? capitalize(uniq(contaminants).join(', ')) : null;
+}

@@ -1,0 +1,102 @@
+import type { TextRange } from '../conditions/conditions.schema.js';
+import { countWords, getTextRange, joinWords, type Token } from './tokens.js';
+import { APPROACH_TYPE, APPROACH_WORD } from './vocabulary.js';
+
+/** One runway or list of runways in the text, such as `RWYS 34L AND R`. */
+export interface RunwayMention extends TextRange {
+  /** Padded designators, such as `04R`. */
+  runways: string[];
+  hasKeyword: boolean;
+  startIndex: number;
+  endIndex: number;
+}
+
+interface Designator {
+  runway: string;
+  wordCount: number;
+}
+
+const MAX_RUNWAY_NUMBER = 36;
+const LOOKAROUND_WORD_COUNT = 10;
+
+const KEYWORD = /^RWY (?:[,:] )*/;
+const SIDE = '(?<side>[LRC])\\b(?! (?:SIDE|TURNS?|TRAFFIC|BASE|DOWNWIND|HAND|LINE|OF)\\b)';
+/** Matches `4R`, `04 R` and the digit-by-digit `3 4 R`. */
+const DESIGNATOR = new RegExp(
+  String.raw`^(?<number>[0-3] \d(?![ ,/]+[0-6][ ,/]+[0-6]\b| / [248]\b)|\d\d?)(?: ?${SIDE}|(?= |$))`,
+);
+const SIDE_ONLY = new RegExp(`^${SIDE}`);
+const SEPARATOR = /^(?:(?:, )*(?:AND|OR|\/) (?:RWY (?:, )?)?|(?:, )+|- )?/;
+
+const QUANTITY =
+  /^(?:\d )?\d+ (?:PCT|PER|KM|M|MM|SM|NM|MI|MILES?|FT|FEET|FOOT|KTS?|KNOTS?|MINS?|MINUTES|DEG|DEGREES|THSD|THOUSAND|HND|HUNDRED|POINT|INCH|: \d\d|\/ (?:[248] ?IN\w*|\dSM))\b/;
+const CONDITION_CODE = /^[0-6](?: [,/])* [0-6](?: [,/])* [0-6]\b/;
+
+// Without the word RWY or a side letter, a number is a runway only beside one of these.
+const CUE_BEFORE_NUMBER = new RegExp(
+  String.raw`\b(?:${APPROACH_WORD}|${APPROACH_TYPE} (?:[W-Z]|PRM|TO)|VIS|ARR|DEP|(?:ARR|DEP|USE ,) EXP|IN USE|RSCD?)(?: :)?$`,
+);
+const CUE_AFTER_NUMBER =
+  /^\d\d? (?:(?:[,/] \d\d? )*(?:[,/]|AND) \d\d?[LRC]\b|FOR (?:ARR|DEP)|COND CODE|[0-6]{3} \d{4})/;
+
+export function findRunwayMentions(tokens: Token[]): RunwayMention[] {
+  const mentions: RunwayMention[] = [];
+  let index = 0;
+  while (index < tokens.length) {
+    const mention = readMention(tokens, index);
+    if (mention) mentions.push(mention);
+    index = mention?.endIndex ?? index + 1;
+  }
+  return mentions;
+}
+
+function readMention(tokens: Token[], startIndex: number): RunwayMention | null {
+  const keyword = KEYWORD.exec(peekWords(tokens, startIndex))?.[0] ?? '';
+  const firstIndex = startIndex + countWords(keyword);
+  const first = readDesignator(peekWords(tokens, firstIndex));
+  if (!first || (keyword === '' && !isRunwayWithoutKeyword(tokens, startIndex))) return null;
+
+  const runways = [first.runway];
+  let endIndex = firstIndex + first.wordCount;
+  let next = readListItem(peekWords(tokens, endIndex), first.runway);
+  while (next) {
+    runways.push(next.runway);
+    endIndex += next.wordCount;
+    next = readListItem(peekWords(tokens, endIndex), next.runway);
+  }
+  return { runways, hasKeyword: keyword !== '', startIndex, endIndex, ...getTextRange(tokens, startIndex, endIndex) };
+}
+
+function isRunwayWithoutKeyword(tokens: Token[], index: number): boolean {
+  const words = peekWords(tokens, index);
+  const wordsBefore = joinWords(tokens, index - LOOKAROUND_WORD_COUNT, index);
+  return /^\d\d?[LRC]\b/.test(words) || CUE_BEFORE_NUMBER.test(wordsBefore) || CUE_AFTER_NUMBER.test(words);
+}
+
+function readDesignator(words: string): Designator | null {
+  const match = QUANTITY.test(words) ? null : DESIGNATOR.exec(words);
+  const { number, side = '' } = match?.groups ?? {};
+  const digits = number?.replace(' ', '') ?? '';
+  if (!match || Number(digits) < 1 || Number(digits) > MAX_RUNWAY_NUMBER) return null;
+  return { runway: digits.padStart(2, '0') + side, wordCount: countWords(match[0]) };
+}
+
+/** Reads a separator and the next runway of a list. In `25L/C`, the second runway shares the number. */
+function readListItem(words: string, previousRunway: string): Designator | null {
+  const separator = SEPARATOR.exec(words)?.[0] ?? '';
+  const item = words.slice(separator.length);
+  if (CONDITION_CODE.test(item)) return null;
+
+  const side = SIDE_ONLY.exec(item)?.groups?.side;
+  if (side && separator !== '' && /[LRC]$/.test(previousRunway)) {
+    return { runway: previousRunway.slice(0, -1) + side, wordCount: countWords(separator) + 1 };
+  }
+  const designator = readDesignator(item);
+  const isLoneDigit = separator === '' && /^\d\b(?! \d [LRC]\b)/.test(item);
+  if (!designator || isLoneDigit) return null;
+  return { runway: designator.runway, wordCount: countWords(separator) + designator.wordCount };
+}
+
+function peekWords(tokens: Token[], index: number): string {
+  return joinWords(tokens, index, index + LOOKAROUND_WORD_COUNT);
+}

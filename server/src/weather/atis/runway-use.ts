@@ -1,0 +1,71 @@
+import { uniq } from 'es-toolkit';
+import type { AtisReport } from './atis.schema.js';
+import type { RunwayClause } from './runway-clauses.js';
+import { endsStatement, RUNWAY_RULES, type RunwayUse } from './runway-rules.js';
+
+export interface ClassifiedClause extends RunwayClause {
+  use: RunwayUse | null;
+}
+
+export type RunwayLists = Pick<AtisReport, 'activeRunways' | 'arrivalRunways' | 'departureRunways' | 'closedRunways'>;
+
+const ACTIVE_USES = new Set<RunwayUse | null>(['arrival', 'departure', 'both', 'inUse']);
+
+/** The words between two items of a plain list. */
+const LIST_LINK = /^(?:(?:[,/]|AND|OR) ?)*$/;
+/** The same where the first item carries a detail: `RWY 1R FULL LENGTH AND 1L`, `RWY 10C, TWR FREQ 128.3, RWY 14`. */
+const DETAILED_LIST_LINK = /^(?:(?:, )?(?:FROM|AT|FULL|PRIMARY|TWR FREQ)\b.* (?:,|AND)|, VIS)$/;
+
+/** Decides the use of each clause. An item of a list that no rule matches takes the use of its neighbour. */
+export function classifyClauses(clauses: RunwayClause[]): ClassifiedClause[] {
+  const classified = clauses.map((clause) => ({ ...clause, use: applyRules(clause) }));
+  for (const [index, clause] of classified.entries()) {
+    clause.use ??= inheritFromPrevious(clause, classified[index - 1]);
+  }
+  for (const [index, clause] of [...classified.entries()].toReversed()) {
+    const next = classified[index + 1];
+    if (next && continuesList(next) && clause.after === next.before) clause.use ??= next.use;
+  }
+  return classified;
+}
+
+export function isActive({ use }: ClassifiedClause): boolean {
+  return ACTIVE_USES.has(use);
+}
+
+export function continuesList({ before, continuesSentence }: RunwayClause): boolean {
+  return continuesSentence && LIST_LINK.test(before);
+}
+
+/** Collects the runway lists. A runway in use with no role has the role of the report's `type`. */
+export function listRunways(clauses: ClassifiedClause[], type: AtisReport['type']): RunwayLists {
+  const selectRunways = (...uses: RunwayUse[]): string[] =>
+    uniq(clauses.filter(({ use }) => use && uses.includes(use)).flatMap(({ mention }) => mention.runways));
+
+  const namedRunways = selectRunways('arrival', 'departure', 'both', 'inUse');
+  // In `RWY 22 IN USE. EXP ILS RWY 22L`, 22 is the direction and not a further runway.
+  const isSpecific = (runway: string): boolean => !namedRunways.some((other) => other.slice(0, -1) === runway);
+  const inUseRunways = selectRunways('inUse');
+  const arrivals = [...selectRunways('arrival', 'both'), ...(type === 'departure' ? [] : inUseRunways)];
+  const departures = [...selectRunways('departure', 'both'), ...(type === 'arrival' ? [] : inUseRunways)];
+  return {
+    activeRunways: namedRunways.filter(isSpecific),
+    arrivalRunways: uniq(arrivals).filter(isSpecific),
+    departureRunways: uniq(departures).filter(isSpecific),
+    closedRunways: selectRunways('closed'),
+  };
+}
+
+function applyRules(clause: RunwayClause): RunwayUse | null {
+  for (const rule of RUNWAY_RULES) {
+    const use = rule(clause);
+    if (use) return use;
+  }
+  return null;
+}
+
+function inheritFromPrevious(clause: RunwayClause, previous: ClassifiedClause | undefined): RunwayUse | null {
+  if (!previous || !isActive(previous) || !endsStatement(clause)) return null;
+  const isLinked = continuesList(clause) || (clause.continuesSentence && DETAILED_LIST_LINK.test(clause.before));
+  return isLinked ? previous.use : null;
+}
