@@ -6,7 +6,7 @@ import { FEATURED_PROFILES } from './featured-profiles.js';
 import { SKIES, type SkyName } from './skies.js';
 import type { AtisProfile, ForecastChange, RunwaysInUse, SimulatedWind, WeatherProfile } from './weather-profile.js';
 
-export const ATIS_LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
+export const ATIS_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 const COMMON_SKIES: SkyName[] = [
   'clear',
@@ -99,7 +99,7 @@ function createForecast(airport: Airport, temperatureC: number): ForecastChange[
 
 function createAtisProfile(icao: string): AtisProfile {
   return {
-    letters: { combined: pickSeededItem(`${icao} letter`, ATIS_LETTERS) },
+    letters: { combined: pickSeededItem(`${icao} letter`, [...ATIS_LETTERS]) },
     ageMinutes: getSeededInteger(`${icao} age`, 3, 25),
   };
 }

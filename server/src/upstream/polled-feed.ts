@@ -8,8 +8,8 @@ interface PolledFeedOptions<Data> {
   monitor: HealthMonitor;
   /** Produces the next data, or rejects to keep `previous`. */
   load: (previous: Data | null) => Promise<Data>;
-  /** Called after every poll, failed or not. */
-  onPolled?: () => void;
+  /** Awaited after every poll, failed or not. It must not reject. */
+  onPolled?: () => Promise<void> | void;
 }
 
 /** Polls a source in the background and keeps its last good data. */
@@ -45,16 +45,22 @@ export class PolledFeed<Data> {
 
   /** Polls now, after any poll in progress, and restarts the interval. Never rejects. */
   refresh(): Promise<void> {
-    this.latestPoll = this.latestPoll.then(() => this.poll());
+    this.latestPoll = this.latestPoll.then(() => this.poll(this.data));
     return this.latestPoll;
   }
 
-  private async poll(): Promise<void> {
+  /** Like `refresh`, but `load` is not given the previous data. A failure still keeps it. */
+  reload(): Promise<void> {
+    this.latestPoll = this.latestPoll.then(() => this.poll(null));
+    return this.latestPoll;
+  }
+
+  private async poll(previous: Data | null): Promise<void> {
     const { intervalMs, retryIntervalMs = intervalMs, monitor, load, onPolled } = this.options;
     clearTimeout(this.timer);
     let delayMs = intervalMs;
     try {
-      this.data = await load(this.data);
+      this.data = await load(previous);
       this.fetchedAtMs = Date.now();
       this.isFailing = false;
       monitor.reportSuccess();
@@ -63,7 +69,7 @@ export class PolledFeed<Data> {
       monitor.reportFailure(describeFailure(error));
       delayMs = Math.max(retryIntervalMs, getRetryAfterMs(error));
     }
-    onPolled?.();
+    await onPolled?.();
     this.firstPoll.resolve();
     if (this.isRunning) this.timer = setTimeout(() => this.refresh(), delayMs);
   }
