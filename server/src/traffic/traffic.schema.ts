@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { slotFlightSchema } from '../schiphol/schiphol.schema.js';
 
 const timeSchema = z.iso.datetime();
 
@@ -94,6 +95,7 @@ export const aircraftDetailSchema = z
     isOffAtEstimated: z.boolean(),
     onAt: timeSchema.nullable(),
     isOnAtEstimated: z.boolean(),
+    boardFlight: slotFlightSchema.nullable().describe('The Schiphol board row of the current leg'),
     trail: z.array(trackPointSchema).describe('Track of the current leg, oldest first'),
   })
   .meta({ id: 'AircraftDetail' });

@@ -53,9 +53,9 @@ export interface RouteSource {
 }
 
 export interface TrafficSources {
-  /** Null when the provider needs a key and none is configured. */
+  /** Each is null when its address or a required key is not configured. */
   adsb: AdsbSource | null;
-  routes: RouteSource;
+  routes: RouteSource | null;
 }
 
 export const TRAFFIC_SOURCES = Symbol('TRAFFIC_SOURCES');

@@ -12,7 +12,7 @@ const FEET_PER_HPA = 27.3;
 const UNKNOWN_QNH_ERROR_FT = 700;
 const KNOWN_QNH_ERROR_FT = 250;
 /** No airport is this high, so no lookup is needed above it. */
-const MAX_TERMINAL_ALTITUDE_FT = 18_000;
+export const MAX_TERMINAL_ALTITUDE_FT = 18_000;
 const NEARBY_AIRPORT_RADIUS_NM = 20;
 const AIRFIELD_SEARCH_RADIUS_NM = 5;
 const MAX_APRON_DISTANCE_NM = 1.3;

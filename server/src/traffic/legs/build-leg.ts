@@ -2,11 +2,9 @@ import { createHash } from 'node:crypto';
 import { countBy, maxBy, sumBy } from 'es-toolkit';
 import { getDistanceNm } from '../../airports/geo.js';
 import type { AirportLocator } from '../geometry/airport-proximity.js';
-import { advancePhase } from '../phases/advance-phase.js';
-import { isGroundPhase } from '../phases/classify-phase.js';
-import type { PhaseState } from '../phases/phase-state.js';
 import { formatTime, formatUtcDate } from '../position-format.js';
 import type { Leg } from '../traffic.schema.js';
+import { listPhases } from './list-phases.js';
 import { simplifyTrack } from './simplify-track.js';
 import type { TracedFlight } from './trace-flights.js';
 import { getLastSample, type Track } from './track-edge.js';
@@ -47,21 +45,4 @@ function findMostFrequentCallsign(track: Track): string | null {
   const callsigns = track.flatMap(({ callsign }) => callsign ?? []);
   const counts = Object.entries(countBy(callsigns, (callsign) => callsign));
   return maxBy(counts, ([, count]) => count)?.[0] ?? null;
-}
-
-function listPhases({ track, departure, arrival, state }: TracedFlight, airports: AirportLocator): Leg['phases'] {
-  let phaseState: PhaseState | null = departure && {
-    phase: 'takeoff',
-    sinceMs: departure.timeMs,
-    seenAtMs: departure.timeMs,
-    pending: null,
-  };
-  const changes = phaseState ? [phaseState] : [];
-  for (const sample of track) {
-    phaseState = advancePhase(phaseState, sample, airports);
-    if (!isGroundPhase(phaseState.phase) && phaseState.phase !== changes.at(-1)?.phase) changes.push(phaseState);
-  }
-
-  const phases = changes.map(({ phase, sinceMs }) => ({ phase, at: formatTime(sinceMs) }));
-  return arrival && state === 'landed' ? [...phases, { phase: 'landed', at: formatTime(arrival.timeMs) }] : phases;
 }
