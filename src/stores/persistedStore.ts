@@ -12,7 +12,8 @@ interface PersistedStoreOptions<State> extends StorageFormat<State> {
   initialState: State;
 }
 
-const registeredStores: { load: () => Promise<void>; reset: () => void }[] = [];
+const storeLoaders: (() => Promise<void>)[] = [];
+const eraseListeners: (() => void)[] = [];
 
 /**
  * Creates a store that holds data only; its actions are plain functions beside it.
@@ -24,24 +25,29 @@ export function createPersistedStore<State extends object>({
   ...format
 }: PersistedStoreOptions<State>): UseBoundStore<StoreApi<State>> {
   const store = create<State>(() => initialState);
-  registeredStores.push({
-    load: once(async () => {
+  storeLoaders.push(
+    once(async () => {
       const storedState = await readStoredValue(key, format);
       if (storedState) store.setState(storedState, true);
       store.subscribe((state) => void writeStoredValue(key, format, state));
     }),
-    reset: () => store.setState(initialState, true),
-  });
+  );
+  registerEraseListener(() => store.setState(initialState, true));
   return store;
 }
 
 /** Must resolve before any store is used, in background tasks too. Repeated calls load nothing again. */
 export async function loadPersistedStores(): Promise<void> {
-  await Promise.all(registeredStores.map((store) => store.load()));
+  await Promise.all(storeLoaders.map((loadStore) => loadStore()));
+}
+
+/** For state that is held in memory outside `createPersistedStore`. */
+export function registerEraseListener(listener: () => void): void {
+  eraseListeners.push(listener);
 }
 
 /** Returns every store to its initial state and removes everything that the app has stored. */
 export async function erasePersistedData(): Promise<void> {
-  registeredStores.forEach((store) => store.reset());
+  eraseListeners.forEach((listener) => listener());
   await removeAllStoredValues();
 }
