@@ -82,6 +82,7 @@ export const FEATURED_PROFILES: Record<string, Partial<WeatherProfile>> = {
   LSZH: {
     wind: { directionDeg: null, speedKt: 0 },
     sky: 'mist',
+    temperatureC: 3,
     atis: { letters: { departure: 'W' }, ageMinutes: 24 },
   },
   LFPG: { sky: 'cloudy', atis: { letters: { combined: 'N' }, ageMinutes: 190 } },

@@ -20,22 +20,26 @@ export class WeatherScenarioService {
     scenario: ScenarioRegistry,
   ) {
     for (const name of FEED_NAMES) scenario.registerFeed(name, () => feeds.refreshFeed(name));
-    scenario.onReset(() => {
-      simulator.reset();
-      return this.reloadFeeds(FEED_NAMES);
-    });
+    scenario.onReset(() => this.reset());
   }
 
   async applyScript(icao: string, script: WeatherScript): Promise<void> {
     const atisFeedName = this.getAtisFeedName(icao);
     this.simulator.applyScript(icao, script);
-    await this.reloadFeeds([METAR_FEED.name, TAF_FEED.name, atisFeedName]);
+    const feedNames = { metar: METAR_FEED.name, taf: TAF_FEED.name, atis: atisFeedName };
+    await this.reloadFeeds(Object.entries(feedNames).flatMap(([kind, name]) => (kind in script ? name : [])));
   }
 
   async advanceLetter(icao: string): Promise<void> {
     const atisFeedName = this.getAtisFeedName(icao);
     this.simulator.advanceLetter(icao);
     await this.reloadFeeds([METAR_FEED.name, atisFeedName]);
+  }
+
+  private async reset(): Promise<void> {
+    if (this.simulator.isInInitialState()) return;
+    this.simulator.reset();
+    await this.reloadFeeds(FEED_NAMES);
   }
 
   private getAtisFeedName(icao: string): string {

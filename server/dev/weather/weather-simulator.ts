@@ -9,6 +9,7 @@ import { createAtis, createMetar, createTaf } from './simulated-reports.js';
 import type { WeatherProfile } from './weather-profile.js';
 
 const REPORT_CYCLE_MS = 30 * millisecondsInMinute;
+const MAX_INITIAL_DRIFT_MS = 2 * millisecondsInMinute;
 const WIND_SHIFT_DEG = 20;
 
 interface Station {
@@ -65,6 +66,12 @@ export class WeatherSimulator {
   /** Issues the next ATIS letter and a METAR now, with a changed wind and QNH. Scripted reports stay as they are. */
   advanceLetter(icao: string): void {
     this.advancesByIcao.set(icao, { count: (this.advancesByIcao.get(icao)?.count ?? 0) + 1, atMs: Date.now() });
+  }
+
+  /** Whether a reset would change nothing but a few minutes of the reports' ages. */
+  isInInitialState(): boolean {
+    const hasScenario = this.scriptsByIcao.size > 0 || this.advancesByIcao.size > 0;
+    return !hasScenario && Date.now() - this.startedAtMs < MAX_INITIAL_DRIFT_MS;
   }
 
   reset(): void {

@@ -1,5 +1,6 @@
 import {
   applyDecorators,
+  Header,
   HttpCode,
   HttpStatus,
   SerializeOptions,
@@ -14,6 +15,8 @@ import { apiErrorSchema } from './api-error.js';
 export function JsonResponse(schema: z.ZodType): MethodDecorator {
   return applyDecorators(
     HttpCode(HttpStatus.OK),
+    // The app corrects its clock from the Date header, which a cached response would falsify.
+    Header('Cache-Control', 'no-store'),
     ApiOkResponse({ standardSchema: schema }),
     // Nest serialises an array item by item.
     SerializeOptions({ schema: schema instanceof z.ZodArray ? schema.element : schema }),
