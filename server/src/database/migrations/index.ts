@@ -1,4 +1,5 @@
 import type { Migration } from 'kysely/migration';
+import * as createFollows from './001-create-follows.js';
 
 /** Applied in the order of their keys. */
-export const MIGRATIONS: Record<string, Migration> = {};
+export const MIGRATIONS: Record<string, Migration> = { '001-create-follows': createFollows };

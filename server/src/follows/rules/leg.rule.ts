@@ -1,0 +1,138 @@
+import { minutesToMilliseconds } from 'date-fns';
+import type { SlotFlight } from '../../schiphol/schiphol.schema.js';
+import type { AircraftPosition, FlightRoute, RouteAirport } from '../../traffic/traffic.schema.js';
+import type { FollowEvent, LegState } from '../evaluation-state.js';
+import type { FlightObservation } from '../observation/observation.js';
+import { parseOptionalTime } from '../time.js';
+import { getBoardStatus } from './board.rule.js';
+
+export const SCHIPHOL_CODE = 'AMS';
+const MAX_TAXI_SPEED_KT = 40;
+const MIN_TURNAROUND_MS = minutesToMilliseconds(20);
+
+const UNOBSERVED_LEG: LegState = {
+  stage: 'unobserved',
+  position: null,
+  phase: null,
+  route: null,
+  offAtMs: null,
+  onAtMs: null,
+  landingAirport: null,
+};
+
+export function hasLanded(leg: LegState): boolean {
+  return leg.stage === 'landed' || leg.stage === 'probablyLanded';
+}
+
+/** Moves a leg forward through waiting, airborne and landed. It never moves back. */
+export function advanceLeg(previous: LegState | null, observation: FlightObservation, nowMs: number): LegState {
+  const leg = previous ?? UNOBSERVED_LEG;
+  if (hasLanded(leg)) return leg;
+
+  const { position, boardFlight } = observation;
+  const advancedLeg =
+    position && isNewerPosition(position, leg)
+      ? applyPosition(leg, position, observation)
+      : applySilence(leg, observation, nowMs);
+  return boardFlight && getBoardStatus(boardFlight) === 'landed'
+    ? applyBoardLanding(advancedLeg, boardFlight)
+    : advancedLeg;
+}
+
+/** A flight that is airborne or down at its first observation has no event to report. */
+export function findLegEvents(previous: LegState | null, leg: LegState, flightName: string): FollowEvent[] {
+  if (!previous || previous.stage === 'unobserved' || previous.stage === leg.stage) return [];
+
+  const atAirport = leg.landingAirport ? ` at ${leg.landingAirport}` : '';
+  switch (leg.stage) {
+    case 'airborne':
+      return [
+        {
+          kind: 'takeoff',
+          title: `${flightName} has taken off`,
+          sentence: leg.route ? `On its way to ${leg.route.destination}.` : 'It is airborne.',
+        },
+      ];
+    case 'landed':
+      return [{ kind: 'landing', title: `${flightName} has landed`, sentence: `It is on the ground${atAirport}.` }];
+    case 'probablyLanded':
+      return [
+        {
+          kind: 'landing',
+          title: `${flightName} has probably landed`,
+          sentence: `Its signal was lost before touchdown${atAirport}.`,
+        },
+      ];
+    default:
+      return [];
+  }
+}
+
+function isNewerPosition(position: AircraftPosition, leg: LegState): boolean {
+  return !leg.position || Date.parse(position.seenAt) > Date.parse(leg.position.seenAt);
+}
+
+function applyPosition(leg: LegState, position: AircraftPosition, observation: FlightObservation): LegState {
+  if (isOnNextLeg(leg, position)) return { ...leg, stage: 'probablyLanded' };
+
+  const phase = observation.phaseRules.advancePhase(leg.phase, position);
+  const movedLeg = {
+    ...leg,
+    position,
+    phase,
+    route: observation.route ? summarizeRoute(observation.route) : leg.route,
+  };
+  if (leg.stage !== 'airborne') {
+    if (phase.phase === 'ground' || phase.phase === 'landed') return { ...movedLeg, stage: 'waiting' };
+    const isTakeoffSeen = leg.position !== null || phase.phase === 'takeoff';
+    return { ...movedLeg, stage: 'airborne', offAtMs: isTakeoffSeen ? phase.sinceMs : null };
+  }
+
+  // Positions are a minute apart, and the transponder can be off before a second one confirms the phase.
+  const isTaxiing = position.onGround && position.gsKt !== null && position.gsKt <= MAX_TAXI_SPEED_KT;
+  if (phase.phase !== 'landed' && !isTaxiing) return movedLeg;
+  const onAtMs = phase.phase === 'landed' ? phase.sinceMs : Date.parse(position.seenAt);
+  return { ...movedLeg, route: leg.route, stage: 'landed', onAtMs, landingAirport: observation.groundAirport };
+}
+
+/** Another callsign after a long gap means that the landing and the turnaround were not received. */
+function isOnNextLeg({ stage, position: lastPosition }: LegState, position: AircraftPosition): boolean {
+  if (stage !== 'airborne' || !lastPosition?.callsign || !position.callsign) return false;
+  const gapMs = Date.parse(position.seenAt) - Date.parse(lastPosition.seenAt);
+  return gapMs >= MIN_TURNAROUND_MS && position.callsign !== lastPosition.callsign;
+}
+
+function applySilence(leg: LegState, observation: FlightObservation, nowMs: number): LegState {
+  if (!observation.hasProviderAnswered) return leg;
+  if (leg.stage !== 'airborne' || !leg.position) return { ...leg, stage: 'waiting' };
+  if (leg.position.onGround) {
+    const isTransponderOff = observation.position === null;
+    return isTransponderOff ? { ...leg, stage: 'landed', onAtMs: Date.parse(leg.position.seenAt) } : leg;
+  }
+
+  const landing = observation.phaseRules.findProbableLanding(leg.position, nowMs);
+  if (!landing) return leg;
+  return { ...leg, stage: 'probablyLanded', onAtMs: Math.round(landing.onAtMs), landingAirport: landing.icao };
+}
+
+function applyBoardLanding(leg: LegState, boardFlight: SlotFlight): LegState {
+  return {
+    ...leg,
+    stage: 'landed',
+    onAtMs: parseOptionalTime(boardFlight.actual) ?? leg.onAtMs,
+    landingAirport: SCHIPHOL_CODE,
+  };
+}
+
+function summarizeRoute({ origin, destination, progress, eta }: FlightRoute): LegState['route'] {
+  return {
+    origin: getAirportCode(origin),
+    destination: getAirportCode(destination),
+    progress,
+    etaMs: parseOptionalTime(eta),
+  };
+}
+
+export function getAirportCode({ iata, icao }: Pick<RouteAirport, 'iata' | 'icao'>): string {
+  return iata ?? icao;
+}

@@ -1,0 +1,27 @@
+import { sortBy, uniqBy } from 'es-toolkit';
+import type { FollowEvent } from '../evaluation-state.js';
+import { type FollowNotification, notificationKindSchema } from '../follow.schema.js';
+
+const DELAY_CAVEAT = 'Alerts can be delayed.';
+
+/** Orders events by importance. A new event supersedes an undelivered one of its kind, and the end voids a delay. */
+export function mergeEvents(
+  newEvents: FollowEvent[],
+  undeliveredEvents: FollowEvent[],
+  isEnded: boolean,
+): FollowEvent[] {
+  const events = uniqBy([...newEvents, ...undeliveredEvents], ({ kind }) => kind);
+  const currentEvents = events.filter(({ kind }) => !isEnded || kind !== 'delay');
+  return sortBy(currentEvents, [({ kind }) => notificationKindSchema.options.indexOf(kind)]);
+}
+
+/** Combines `events`, most important first, into one notification. */
+export function buildNotification(followId: string, events: FollowEvent[], link: string): FollowNotification | null {
+  const [mainEvent] = events;
+  if (!mainEvent) return null;
+
+  const sentences = events.map(({ sentence }) => sentence);
+  if (events.some(({ kind }) => kind === 'delay')) sentences.push(DELAY_CAVEAT);
+  const { kind, title } = mainEvent;
+  return { id: `${followId}.${kind}`, followId, kind, title, body: sentences.join(' '), link };
+}
