@@ -121,9 +121,3 @@ export const followNotificationSchema = z
   })
   .meta({ id: 'FollowNotification' });
 export type FollowNotification = z.infer<typeof followNotificationSchema>;
-
-export const followPushDataSchema = z
-  .object({ notification: followNotificationSchema, state: followStateSchema })
-  .describe('The custom data of an alert push; `state` records that the notification was delivered')
-  .meta({ id: 'FollowPushData' });
-export type FollowPushData = z.infer<typeof followPushDataSchema>;

@@ -4,7 +4,7 @@ import { logUnexpectedError } from '../../common/logging.js';
 import { buildAlert } from '../../push/push-content.js';
 import { PushSender } from '../../push/push-sender.js';
 import { evaluateFollow, type Evaluation } from '../evaluate-follow.js';
-import type { Follow, FollowPushData } from '../follow.schema.js';
+import type { Follow } from '../follow.schema.js';
 import type { Observation } from '../observation/observation.js';
 import { ActiveFollowRepository, type ActiveFollowRow, type StateUpdate } from '../storage/active-follow.repository.js';
 import { readState } from '../storage/registration-row.js';
@@ -72,8 +72,10 @@ export class PageProcessor {
     const { notification, pendingState, state, subjectKey, isEnded } = evaluation;
     if (!notification) return null;
 
-    const data: FollowPushData = { notification, state };
-    const content = buildAlert({ ...notification, threadId: notification.followId, data }, nowMs);
+    const content = buildAlert(
+      { ...notification, threadId: notification.followId, data: { notification, state } },
+      nowMs,
+    );
     const result = await this.pushSender.send({ ...content, token: row.token, environment: row.environment });
     if (result.outcome === 'deadToken') await this.repository.deleteDevice(row.device_id, result.sinceMs);
     if (result.outcome === 'deadToken' || result.outcome === 'retry') return null;
