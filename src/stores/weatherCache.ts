@@ -8,6 +8,7 @@ import { zAirportWeather } from '@/services/api/generated/zod.gen';
 import { fetchAirportWeather } from '@/services/api/weatherApi';
 import { readStoredValue, removeStoredValues, writeStoredValue } from '@/services/storage/versionedStorage';
 import { getNowMs } from './clockStore';
+import { registerEraseListener } from './persistedStore';
 import { getPinIndex, usePinStore } from './pinStore';
 
 export interface CachedWeather {
@@ -73,3 +74,5 @@ usePinStore.subscribe((pins, previousPins) => {
   void removeStoredValues(difference(previousCodes, codes).map(getStorageKey));
   difference(codes, previousCodes).forEach((icao) => void storeIfPinned(icao));
 });
+
+registerEraseListener(() => useWeatherCache.setState({}, true));
