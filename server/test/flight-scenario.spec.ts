@@ -40,6 +40,24 @@ describe('the flight scenario routes', () => {
     expect(await changeFlight('arrival', { phase: 'landed' })).toMatchObject({ flightNo: 'KL1002', status: 'landed' });
   });
 
+  it('land an aircraft whose trace is cached', async () => {
+    const { app, post } = await startSimulation();
+    await app.inject({ method: 'PUT', url: '/dev/scenario/arrival', payload: { phase: 'cruise' } });
+    await app.inject('/aircraft/484a12/legs');
+
+    await post('arrival', { phase: 'landed' });
+
+    expect((await app.inject('/aircraft/484a12/legs')).json()).toMatchObject([
+      { toIcao: 'EHAM', state: 'landed', onAt: expect.any(String) },
+    ]);
+  });
+
+  it('let aircraft search resolve a codeshare through the board', async () => {
+    const { app } = await startSimulation();
+
+    expect((await app.inject('/aircraft?query=dl 9402')).json()).toMatchObject([{ registration: 'PH-BXA' }]);
+  });
+
   it('are undone by a reset', async () => {
     const { post, changeFlight } = await startSimulation();
     await changeFlight('departure', { isCancelled: true });

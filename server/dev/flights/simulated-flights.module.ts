@@ -2,6 +2,7 @@ import { Global, Module } from '@nestjs/common';
 import { AirportsModule } from '../../src/airports/airports.module.js';
 import { SchipholModule } from '../../src/schiphol/schiphol.module.js';
 import { SchipholSources } from '../../src/schiphol/schiphol.sources.js';
+import { TrafficModule } from '../../src/traffic/traffic.module.js';
 import { TRAFFIC_SOURCES } from '../../src/traffic/traffic.sources.js';
 import { ScenarioModule } from '../scenario/scenario.module.js';
 import { FlightScenarioController } from './scenario/flight-scenario.controller.js';
@@ -17,7 +18,7 @@ import { Timetable } from './world/timetable.js';
 
 @Global()
 @Module({
-  imports: [AirportsModule, ScenarioModule, SchipholModule],
+  imports: [AirportsModule, ScenarioModule, SchipholModule, TrafficModule],
   controllers: [FlightScenarioController],
   providers: [
     RouteCatalog,

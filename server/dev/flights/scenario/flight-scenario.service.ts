@@ -3,6 +3,7 @@ import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 import { BoardService } from '../../../src/schiphol/board/board.service.js';
 import { buildFlightId } from '../../../src/schiphol/flight-id.js';
 import { SlotTimeService } from '../../../src/schiphol/slots/slot-time.service.js';
+import { TrafficCaches } from '../../../src/traffic/repositories/traffic-caches.js';
 import { ScenarioRegistry } from '../../scenario/scenario.registry.js';
 import { TRAFFIC_FEED } from '../sources/simulated-adsb.source.js';
 import { BOARD_FEED } from '../sources/simulated-board.source.js';
@@ -45,6 +46,7 @@ export class FlightScenarioService {
     private readonly routes: RouteCatalog,
     private readonly boards: BoardService,
     private readonly slotTimes: SlotTimeService,
+    private readonly trafficCaches: TrafficCaches,
     registry: ScenarioRegistry,
   ) {
     for (const feed of [TRAFFIC_FEED, BOARD_FEED, SLOT_TIMES_FEED]) registry.registerFeed(feed, () => this.publish());
@@ -104,6 +106,7 @@ export class FlightScenarioService {
   }
 
   private async publish(): Promise<void> {
+    this.trafficCaches.clear();
     this.slotTimes.clear();
     await this.boards.reload();
   }
