@@ -58,7 +58,9 @@ export function findAirfield(point: Coordinates, airports: AirportLocator): Airp
 
 /** True for a sample that is level at an airfield's elevation, as in a takeoff or landing roll. */
 export function isAtRunwayLevel(sample: TraceSample, airports: AirportLocator): boolean {
-  if (Math.abs(sample.vsFpm ?? 0) > LEVEL_RATE_FPM || (sample.altFt ?? 0) > MAX_TERMINAL_ALTITUDE_FT) return false;
+  // The last vertical rate of a flight can stay in the reports while the aircraft taxies.
+  const isLevel = isAtTaxiSpeed(sample) || Math.abs(sample.vsFpm ?? 0) <= LEVEL_RATE_FPM;
+  if (!isLevel || (sample.altFt ?? 0) > MAX_TERMINAL_ALTITUDE_FT) return false;
   const airport = findAirfield(sample, airports);
   return airport !== null && (getHeightFt(sample, airport) ?? 0) <= getHeightErrorFt(sample);
 }

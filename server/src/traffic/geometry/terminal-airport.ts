@@ -13,8 +13,11 @@ const MAX_HEIGHT_FT = 3000;
 const CIRCUIT_RADIUS_NM = 3;
 const MAX_BEARING_ERROR_DEG = 75;
 const TYPICAL_GRADIENT_FT_PER_NM = { arrival: 320, departure: 600 };
-/** Distance by which an aircraft can be farther away than its height and the typical gradient imply. */
-const MAX_EXCESS_DISTANCE_NM = 6;
+/** Beyond short final, an aircraft below this gradient is using a landing site that the table lacks. */
+const MIN_GRADIENT_FT_PER_NM = 250;
+const SHORT_FINAL_NM = 2;
+/** A slower aircraft is a helicopter, which can land anywhere. */
+const MIN_AIRPLANE_SPEED_KT = 40;
 const ALIGNED_TRACK_DEG = 20;
 const MAX_CENTERLINE_COST_NM = 3;
 const SIZE_COST_NM = { large: 0, medium: 0.5, small: 1.5 };
@@ -23,7 +26,7 @@ const MIN_JET_RUNWAY_M = 1200;
 const SHORT_RUNWAY_COST_NM = 5;
 const RUNWAY_SPEED_KT = 140;
 const MIN_SPEED_KT = 50;
-const MAX_VERTICAL_RATE_FPM = { arrival: 1200, departure: 3000 };
+const VERTICAL_RATE_FPM = { arrival: 950, departure: 2500 };
 /** Distance from the end of the runway to the touchdown or lift-off point. */
 const ROLL_DISTANCE_NM = { arrival: 0.25, departure: 0.6 };
 
@@ -42,7 +45,7 @@ export function estimateRunwayTimeMs(sample: TraceSample, movement: Movement, ai
   const meanSpeedKt = (speedKt + Math.min(speedKt, RUNWAY_SPEED_KT)) / 2;
   const horizontalMinutes = ((getRunwayDistanceNm(sample, airport) + ROLL_DISTANCE_NM[movement]) / meanSpeedKt) * 60;
   const certainHeightFt = (getHeightFt(sample, airport) ?? 0) - getHeightErrorFt(sample);
-  return Math.max(horizontalMinutes, certainHeightFt / MAX_VERTICAL_RATE_FPM[movement]) * 60_000;
+  return Math.max(horizontalMinutes, certainHeightFt / VERTICAL_RATE_FPM[movement]) * 60_000;
 }
 
 /** Measures how badly `airport` explains the sample; infinite when it cannot. */
@@ -51,8 +54,9 @@ function getCostNm(sample: TraceSample, movement: Movement, airport: Airport): n
   if (heightFt === null || heightFt > MAX_HEIGHT_FT + getHeightErrorFt(sample)) return Infinity;
 
   const distanceNm = getRunwayDistanceNm(sample, airport);
-  const excessDistanceNm = distanceNm - Math.max(heightFt, 0) / TYPICAL_GRADIENT_FT_PER_NM[movement];
-  if (excessDistanceNm > MAX_EXCESS_DISTANCE_NM) return Infinity;
+  const isAirplane = (sample.gsKt ?? Infinity) >= MIN_AIRPLANE_SPEED_KT;
+  const reachNm = isAirplane ? Math.max(heightFt + getHeightErrorFt(sample), 0) / MIN_GRADIENT_FT_PER_NM : 0;
+  if (distanceNm > SHORT_FINAL_NM + reachNm) return Infinity;
   if (distanceNm > CIRCUIT_RADIUS_NM && getBearingErrorDeg(sample, movement, airport) > MAX_BEARING_ERROR_DEG) {
     return Infinity;
   }
@@ -60,7 +64,8 @@ function getCostNm(sample: TraceSample, movement: Movement, airport: Airport): n
   const isRunwayTooShort =
     (sample.gsKt ?? 0) >= MIN_JET_SPEED_KT && (airport.runways[0]?.lengthM ?? 0) < MIN_JET_RUNWAY_M;
   const suitabilityCostNm = SIZE_COST_NM[airport.size] + (isRunwayTooShort ? SHORT_RUNWAY_COST_NM : 0);
-  return Math.abs(excessDistanceNm) / 2 + getCenterlineCostNm(sample, airport) + suitabilityCostNm;
+  const typicalDistanceNm = Math.max(heightFt, 0) / TYPICAL_GRADIENT_FT_PER_NM[movement];
+  return Math.abs(distanceNm - typicalDistanceNm) / 2 + getCenterlineCostNm(sample, airport) + suitabilityCostNm;
 }
 
 function getBearingErrorDeg(sample: TraceSample, movement: Movement, airport: Airport): number {

@@ -11,7 +11,7 @@ import type { TrackEdge } from './track-edge.js';
 const OBSERVED_WITHIN_MS = 30_000;
 const ROLL_ALTITUDE_RANGE_FT = 50;
 const SAME_AIRPORT_NM = 15;
-/** A climb or descent this close to the surface sample belongs to it, however long the gap is. */
+/** A climb or descent this close to a known stop belongs to it, however long the gap is. */
 const TERMINAL_AREA_NM = 120;
 /** More unexplained time than this between the surface and the air can hide another flight. */
 const MAX_IDLE_TIME_MS = 45 * 60_000;
@@ -25,30 +25,46 @@ export interface FlightEnd {
   isConfirmed: boolean;
 }
 
+/** What the trace shows on the far side of a flight's edge. */
+interface EdgeContext {
+  /** The adjacent surface sample. */
+  surface: TraceSample | null;
+  /** The facing edge of the adjacent flight. */
+  opposite: TrackEdge | null;
+}
+
 /** Returns the lift-off or touchdown at `edge`, or null when the trace shows none. */
 export function resolveFlightEnd(
   edge: TrackEdge,
-  surface: TraceSample | null,
+  { surface, opposite }: EdgeContext,
   airports: AirportLocator,
 ): FlightEnd | null {
   const isConfirmed = surface !== null && isSurfaceOfEdge(edge, surface, airports);
-  const airport = isConfirmed ? findAirfield(surface, airports) : inferAirport(edge, airports);
+  const airport = isConfirmed ? findAirfield(surface, airports) : inferAirport(edge, opposite, airports);
   if (!isConfirmed && !airport) return null;
 
-  if (isAtRunwayLevel(edge.sample, airports)) {
+  const surfaceIntervalMs = isConfirmed ? Math.abs(surface.timeMs - edge.sample.timeMs) : Infinity;
+  if (surfaceIntervalMs <= OBSERVED_WITHIN_MS || isAtRunwayLevel(edge.sample, airports)) {
     const { timeMs, isEstimated } = findRollEnd(edge);
     return { airport, timeMs, isEstimated: isEstimated || (!isConfirmed && edge.movement === 'arrival'), isConfirmed };
   }
 
-  const surfaceIntervalMs = isConfirmed ? Math.abs(surface.timeMs - edge.sample.timeMs) : Infinity;
   const flyingTimeMs = airport ? estimateRunwayTimeMs(edge.sample, edge.movement, airport) : OBSERVED_WITHIN_MS;
   const offsetMs = Math.min(flyingTimeMs, surfaceIntervalMs);
   const timeMs = edge.sample.timeMs + (edge.movement === 'arrival' ? offsetMs : -offsetMs);
-  return { airport, timeMs, isEstimated: surfaceIntervalMs > OBSERVED_WITHIN_MS, isConfirmed };
+  return { airport, timeMs, isEstimated: true, isConfirmed };
 }
 
-function inferAirport({ sample, movement, isSloped }: TrackEdge, airports: AirportLocator): Airport | null {
-  return isSloped ? findTerminalAirport(sample, movement, airports) : null;
+/** An aircraft departs from where it landed, so an edge far from the runway takes the airport of the facing edge. */
+function inferAirport(edge: TrackEdge, opposite: TrackEdge | null, airports: AirportLocator): Airport | null {
+  if (!edge.isSloped) return null;
+  const isOppositeClearer =
+    opposite !== null &&
+    getDistanceNm(edge.sample, opposite.sample) <= TERMINAL_AREA_NM &&
+    isOnRunwayPath(opposite, airports) &&
+    !isOnRunwayPath(edge, airports);
+  const { sample, movement } = isOppositeClearer ? opposite : edge;
+  return findTerminalAirport(sample, movement, airports);
 }
 
 /** False when another flight, which the trace does not show, can lie between `surface` and `edge`. */

@@ -9,7 +9,7 @@ const MAX_VERTICAL_RATE_FPM = 15_000;
 const ALTITUDE_ERROR_FT = 1000;
 /** Altitude is quantised to as much as 100 ft, so a rate needs samples this far apart. */
 const MIN_RATE_INTERVAL_MS = 20_000;
-const MAX_RATE_INTERVAL_MS = 120_000;
+const MAX_NEIGHBOR_INTERVAL_MS = 120_000;
 
 /** Orders samples at one a second, drops impossible ones, and derives missing vertical rates from the altitudes. */
 export function prepareSamples(samples: TraceSample[]): TraceSample[] {
@@ -26,7 +26,14 @@ export function prepareSamples(samples: TraceSample[]): TraceSample[] {
 
 function isSpike(previous: TraceSample | undefined, sample: TraceSample, next: TraceSample | undefined): boolean {
   if (!previous || !next) return false;
+  if (sample.onGround && [previous, next].every((neighbor) => isFlyingFastBeside(sample, neighbor))) return true;
   return !isReachable(previous, sample) && !isReachable(sample, next) && isReachable(previous, next);
+}
+
+function isFlyingFastBeside(sample: TraceSample, neighbor: TraceSample): boolean {
+  return (
+    (neighbor.gsKt ?? 0) > MAX_GROUND_ROLL_KT && Math.abs(neighbor.timeMs - sample.timeMs) <= MAX_NEIGHBOR_INTERVAL_MS
+  );
 }
 
 function isReachable(from: TraceSample, to: TraceSample): boolean {
@@ -46,7 +53,7 @@ function deriveRateFpm(samples: TraceSample[], index: number, step: 1 | -1): num
     const other = samples[otherIndex];
     if (!other || other.onGround) return null;
     const intervalMs = other.timeMs - sample.timeMs;
-    if (Math.abs(intervalMs) > MAX_RATE_INTERVAL_MS) return null;
+    if (Math.abs(intervalMs) > MAX_NEIGHBOR_INTERVAL_MS) return null;
     if (other.altFt !== null && Math.abs(intervalMs) >= MIN_RATE_INTERVAL_MS) {
       return Math.round(((other.altFt - sample.altFt) / intervalMs) * 60_000);
     }

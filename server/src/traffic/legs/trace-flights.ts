@@ -24,19 +24,29 @@ export function traceFlights(samples: TraceSample[], nowMs: number, airports: Ai
     const isOver = Boolean(next ?? flight.surfaceAfter);
     const isSilent = nowMs - getLastSample(flight.track).timeMs >= SIGNAL_LOSS_MS;
 
-    const departure = resolveFlightEnd(getTrackEdge(flight.track, 'departure'), flight.surfaceBefore, airports);
-    const arrival =
-      isOver || isSilent
-        ? resolveFlightEnd(getTrackEdge(flight.track, 'arrival'), flight.surfaceAfter, airports)
-        : null;
-    if (departure && previous) departure.timeMs = Math.max(departure.timeMs, getBoundaryMs(previous, flight));
-    if (arrival) {
-      const latestMs = next ? getBoundaryMs(flight, next) : nowMs;
-      arrival.timeMs = Math.max(Math.min(arrival.timeMs, latestMs), departure?.timeMs ?? flight.track[0].timeMs);
-    }
+    const departure = resolveDeparture(flight, previous, airports);
+    const arrival = isOver || isSilent ? resolveArrival(flight, next, airports) : null;
+    if (arrival)
+      arrival.timeMs = Math.max(Math.min(arrival.timeMs, nowMs), departure?.timeMs ?? flight.track[0].timeMs);
+
     const track = trimRolls(flight.track, departure, arrival);
     return { track, departure, arrival, state: getState(arrival, isOver, isSilent) };
   });
+}
+
+function resolveDeparture(flight: Flight, previous: Flight | undefined, airports: AirportLocator): FlightEnd | null {
+  const context = {
+    surface: flight.surfaceBefore,
+    opposite: previous ? getTrackEdge(previous.track, 'arrival') : null,
+  };
+  const end = resolveFlightEnd(getTrackEdge(flight.track, 'departure'), context, airports);
+  return end && previous ? { ...end, timeMs: Math.max(end.timeMs, getBoundaryMs(previous, flight)) } : end;
+}
+
+function resolveArrival(flight: Flight, next: Flight | undefined, airports: AirportLocator): FlightEnd | null {
+  const context = { surface: flight.surfaceAfter, opposite: next ? getTrackEdge(next.track, 'departure') : null };
+  const end = resolveFlightEnd(getTrackEdge(flight.track, 'arrival'), context, airports);
+  return end && next ? { ...end, timeMs: Math.min(end.timeMs, getBoundaryMs(flight, next)) } : end;
 }
 
 /** Returns the time that separates the extrapolated ends of two consecutive flights. */
