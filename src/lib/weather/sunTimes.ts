@@ -1,0 +1,25 @@
+import { tzOffset } from '@date-fns/tz';
+import { getTimes } from 'suncalc';
+
+import type { Airport } from '../airports/airport';
+
+const OBSERVER_HEIGHT_M = 0;
+
+export interface SunTimes {
+  /** Null when the event does not occur on that day. */
+  sunriseMs: number | null;
+  sunsetMs: number | null;
+  polarState: 'polarDay' | 'polarNight' | null;
+}
+
+/** Returns the sun times of the airport's local calendar day that contains `nowMs`. */
+export function getSunTimes(
+  { lat, lon, timeZone }: Pick<Airport, 'lat' | 'lon' | 'timeZone'>,
+  nowMs: number,
+): SunTimes {
+  const now = new Date(nowMs);
+  const { sunrise, sunset, alwaysUp, alwaysDown } = getTimes(now, lat, lon, OBSERVER_HEIGHT_M, tzOffset(timeZone, now));
+  const times = { sunriseMs: sunrise?.getTime() ?? null, sunsetMs: sunset?.getTime() ?? null };
+  if (alwaysUp) return { ...times, polarState: 'polarDay' };
+  return { ...times, polarState: alwaysDown ? 'polarNight' : null };
+}
