@@ -71,3 +71,11 @@ export function updatePinsFromTable(): void {
   const airports = getPinnedAirports().map((airport) => findAirport(airport.icao) ?? airport);
   usePinStore.setState({ tableVersion: AIRPORT_TABLE_VERSION, airports });
 }
+
+/** Calls `listener` when a pin is added at the end of the list. Returns the function that unsubscribes. */
+export function subscribeToAppendedPins(listener: (airport: Airport) => void): () => void {
+  return usePinStore.subscribe(({ airports }, previous) => {
+    const appendedAirport = airports[previous.airports.length];
+    if (appendedAirport && !previous.airports.includes(appendedAirport)) listener(appendedAirport);
+  });
+}

@@ -2,11 +2,13 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { difference } from 'es-toolkit';
 import { z } from 'zod';
 import { create } from 'zustand';
+import { listAtisReports } from '@/lib/weather/atisReports';
 import { getApiFailure, type ApiClient, type ApiFailure } from '@/services/api/apiClient';
 import type { AirportWeather } from '@/services/api/generated';
 import { zAirportWeather } from '@/services/api/generated/zod.gen';
 import { fetchAirportWeather } from '@/services/api/weatherApi';
 import { readStoredValue, removeStoredValues, writeStoredValue } from '@/services/storage/versionedStorage';
+import { recordAtisReports } from './atisHistory';
 import { getNowMs } from './clockStore';
 import { registerEraseListener } from './persistedStore';
 import { getPinIndex, usePinStore } from './pinStore';
@@ -61,6 +63,7 @@ export async function refreshAirportWeather(api: ApiClient, icao: string): Promi
     const weather = replaceEqualDeep(previous.weather, await fetchAirportWeather(api, icao));
     updateCachedWeather(icao, { weather, fetchedAtMs: getNowMs(), failure: null });
     await storeIfPinned(icao);
+    await recordAtisReports(listAtisReports(weather), getNowMs());
   } catch (error) {
     updateCachedWeather(icao, { failure: getApiFailure(error) });
   }
