@@ -16,6 +16,7 @@ export type TrailPoint = Pick<TrackPoint, 'lat' | 'lon' | 'isAfterGap'>;
 
 /** A longer segment is divided, because a straight line on the map is not a great circle. */
 const MAX_SEGMENT_LENGTH_NM = 100;
+const MAX_RECEPTION_INTERVAL_MS = 120_000;
 const CIRCLE_STEP_DEG = 5;
 
 /** Returns the points of the great circle after `from`, up to and including `to`. */
@@ -45,6 +46,12 @@ export function buildTrailLines(trail: readonly TrailPoint[]): MapLine[] {
     else lines.push(buildGreatCircleLine(`${style}-${lines.length}`, style, previous, point));
   });
   return lines;
+}
+
+/** Joins the end of a trail to `position`, which is the aircraft's position at `seenAt` or extrapolated from it. */
+export function buildTrailHead(trailEnd: TrackPoint, position: Coordinates, seenAt: string | null): MapLine {
+  const isGap = seenAt === null || Date.parse(seenAt) - Date.parse(trailEnd.at) > MAX_RECEPTION_INTERVAL_MS;
+  return buildGreatCircleLine(isGap ? 'head-gap' : 'head', isGap ? 'gap' : 'track', trailEnd, position);
 }
 
 /** Returns the edge of the area that traffic is loaded for. */

@@ -1,8 +1,10 @@
+import { formatAge } from '@/lib/format/time';
 import type { Coordinates } from '@/lib/geo/greatCircle';
+import type { FlightCategory } from '@/services/api/generated';
 
 import { getAltitudeBand, type AltitudeBand } from './altitudeBands';
 import { getAircraftName, type MapAircraft } from './mapAircraft';
-import { getPositionFreshness } from './positionAge';
+import { getPositionAgeMs, getPositionFreshness } from './positionAge';
 
 // Markers hold primitives only, so that `memo` skips one whose values are unchanged.
 
@@ -22,8 +24,6 @@ export interface ClusterMarker extends Coordinates {
   aircraftCount: number;
 }
 
-export type LabelStatusColor = 'good' | 'info' | 'urgent' | 'severe' | 'warning' | 'secondary';
-
 /** Text above an airport or an aircraft. */
 export interface LabelMarker extends Coordinates {
   kind: 'airport' | 'aircraft';
@@ -31,7 +31,8 @@ export interface LabelMarker extends Coordinates {
   code: string;
   title: string;
   status: string | null;
-  statusColor: LabelStatusColor | null;
+  /** Colours `status`. Without a category, `status` is a warning. */
+  category: FlightCategory | null;
   detail: string | null;
   accessibilityLabel: string;
 }
@@ -53,4 +54,22 @@ export function createAircraftMarker(aircraft: MapAircraft, nowMs: number): Airc
 
 export function createSelectedMarker(aircraft: MapAircraft, nowMs: number): AircraftMarker {
   return createMarker(aircraft, SELECTED_SYMBOLS[getPositionFreshness(aircraft.seenAt, nowMs)]);
+}
+
+/** Labels a hollow symbol with its age. */
+export function createAgeLabel(aircraft: MapAircraft, nowMs: number): LabelMarker {
+  const { icao24, lat, lon, callsign, registration, seenAt } = aircraft;
+  const title = callsign ?? registration ?? 'Last position';
+  const status = seenAt === null ? null : formatAge(getPositionAgeMs(seenAt, nowMs));
+  return {
+    kind: 'aircraft',
+    code: icao24,
+    lat,
+    lon,
+    title,
+    status,
+    category: null,
+    detail: null,
+    accessibilityLabel: status === null ? title : `${title}, ${status}`,
+  };
 }

@@ -1,6 +1,6 @@
 export type PositionFreshness = 'fresh' | 'stale' | 'expired';
 
-export const STALE_AFTER_MS = 60_000;
+const STALE_AFTER_MS = 60_000;
 const EXPIRED_AFTER_MS = 300_000;
 
 /** Never negative: `seenAt` can be slightly ahead of the phone's corrected clock. */

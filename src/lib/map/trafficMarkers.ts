@@ -1,6 +1,6 @@
 import { isInViewport, type MapViewport } from './camera';
 import { clusterAircraft } from './clusterAircraft';
-import { findNewestPosition, type MapAircraft } from './mapAircraft';
+import { combinePositions, type MapAircraft } from './mapAircraft';
 import { createAircraftMarker, type AircraftMarker, type ClusterMarker } from './markers';
 import { getPositionFreshness } from './positionAge';
 
@@ -30,7 +30,7 @@ export function updateFollowed(followed: readonly MapAircraft[], traffic: readon
   const byAddress = new Map(followed.map((aircraft) => [aircraft.icao24, aircraft]));
   for (const aircraft of traffic) {
     const known = byAddress.get(aircraft.icao24);
-    if (known) byAddress.set(aircraft.icao24, findNewestPosition([aircraft, known]) ?? known);
+    if (known) byAddress.set(aircraft.icao24, combinePositions([aircraft, known]) ?? known);
   }
   return [...byAddress.values()];
 }

@@ -90,7 +90,7 @@ type GoogleLabelProps = LabelMarker & { onPress?: (code: string) => void };
 export const GoogleLabel = memo(function GoogleLabel({ onPress, ...label }: GoogleLabelProps): ReactElement {
   return (
     <ViewMarker
-      key={[usePaletteName(), label.title, label.status, label.statusColor, label.detail].join(' ')}
+      key={[usePaletteName(), label.title, label.status, label.detail].join(' ')}
       position={label}
       accessibilityLabel={label.accessibilityLabel}
       anchor={BOTTOM_ANCHOR}

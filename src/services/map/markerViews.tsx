@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import type { LabelMarker } from '@/lib/map/markers';
+import { getCategoryColor } from '@/theme/categoryColors';
 import { getTint } from '@/theme/colors';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/theme/metrics';
 import { createThemedStyles, useColors } from '@/theme/themeContext';
@@ -13,15 +14,15 @@ const MAX_FONT_SCALE = 1.3;
 const LARGE_CLUSTER_SIZE = 100;
 
 /** The bottom centre of this view is the labelled position. */
-export function LabelView({ kind, title, status, statusColor, detail }: LabelMarker): ReactElement {
+export function LabelView({ kind, title, status, category, detail }: LabelMarker): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
+  const statusColor = useColors()[category ? getCategoryColor(category) : 'warning'];
   return (
     <View style={styles.label}>
       <View style={styles.bubble}>
         <Text maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={1} style={styles.title}>
           {title}
-          {status !== null && <Text style={{ color: colors[statusColor ?? 'secondary'] }}>{`  ${status}`}</Text>}
+          {status !== null && <Text style={{ color: statusColor }}>{`  ${status}`}</Text>}
           {detail !== null && <Text style={styles.detail}>{`  ${detail}`}</Text>}
         </Text>
       </View>

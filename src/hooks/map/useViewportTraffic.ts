@@ -1,0 +1,38 @@
+import { useMemo } from 'react';
+
+import { useFollowedPositions } from '@/hooks/follows/useFollowedPositions';
+import { getViewportRadiusNm, type MapViewport } from '@/lib/map/camera';
+import { buildAreaOutline, type MapLine } from '@/lib/map/lines';
+import type { MapAircraft } from '@/lib/map/mapAircraft';
+import { getTrafficArea } from '@/lib/map/trafficArea';
+import { updateFollowed } from '@/lib/map/trafficMarkers';
+import { useSettingsStore } from '@/stores/settingsStore';
+
+import { useTraffic, type Traffic } from './useTraffic';
+
+interface ViewportTraffic {
+  traffic: Traffic;
+  followed: MapAircraft[];
+  /** Both `traffic` and `followed`. */
+  knownAircraft: MapAircraft[];
+  /** The edge of the loaded area, when the viewport reaches beyond it. */
+  areaOutline: MapLine | null;
+}
+
+export function useViewportTraffic(viewport: MapViewport, isVisible: boolean): ViewportTraffic {
+  const radiusSettingNm = useSettingsStore((settings) => settings.mapRadiusNm);
+  const area = useMemo(() => getTrafficArea(viewport, radiusSettingNm), [viewport, radiusSettingNm]);
+  const traffic = useTraffic(area, isVisible);
+  const followedPositions = useFollowedPositions();
+
+  const followed = useMemo(
+    () => updateFollowed(followedPositions, traffic.aircraft),
+    [followedPositions, traffic.aircraft],
+  );
+  const knownAircraft = useMemo(() => [...followed, ...traffic.aircraft], [followed, traffic.aircraft]);
+  const areaOutline = useMemo(
+    () => (getViewportRadiusNm(viewport) > area.nm ? buildAreaOutline(area) : null),
+    [viewport, area],
+  );
+  return { traffic, followed, knownAircraft, areaOutline };
+}
