@@ -33,7 +33,7 @@ const GUST_PATTERNS = [
   /(?:\bMAX(?:IMUM)?|\bGUST(?:S|ING)?(?:\s(?:UP\s)?TO)?|(?<![A-Z])G)\s?(?<gust>\d{1,3})(?!\d)/,
   /^\s?\/\s?(?<gust>\d{1,3})\s?KT/,
 ];
-const SECTOR_PATTERNS = [new RegExp(SECTOR), /\b(?<from>\d{3})V(?<to>\d{3})\b/];
+const SECTOR_PATTERNS = [new RegExp(SECTOR), /\b(?<from>\d{3})V(?<to>\d{3})\b/, /\bV(?<from>\d{3})-(?<to>\d{3})\b/];
 /** What follows belongs to another sensor or to a wind component. */
 const DETAILS_END = /\b(?:RWY|RUNWAY|END|MID|WIND|WND|[XTC]W|CROSSWIND|TAILWIND)(?![A-Z])/;
 

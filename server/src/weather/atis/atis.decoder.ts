@@ -10,7 +10,7 @@ import { findRunwayMentions } from './runway-mentions.js';
 import { classifyClauses, listRunways } from './runway-use.js';
 import { splitSentences } from './sentences.js';
 import { findSpans } from './spans.js';
-import { clipRanges, overlaps } from './text-ranges.js';
+import { clipRanges, overlaps } from '../conditions/text-ranges.js';
 import { SENTENCE_END, type Token, tokenize } from './tokens.js';
 
 export interface AtisSource extends Pick<
@@ -25,6 +25,8 @@ export interface AtisSource extends Pick<
 
 /** Bounds the work for one report. Real reports are under half as long; the excess becomes one plain line. */
 const MAX_PARSED_LENGTH = 8000;
+
+const WIND_HEIGHT = /\bAT \d{3,4} ?(?:FT|FEET)\b/;
 
 export function decodeAtis(report: AtisSource): AtisReport {
   const fullText = collapseWhitespace(report.text);
@@ -86,10 +88,10 @@ function getLineText(text: string, { start, end }: TextRange): string {
   return text.slice(start, end).replaceAll('\n', ' ');
 }
 
-/** The first wind is that of the main runway; later ones are for other runways or heights. */
+/** The first surface wind is that of the main runway. */
 function findWind(lines: AtisLine[]): AtisWind | null {
   const statements = lines.flatMap(({ text, facts }) =>
     facts.filter(({ topic }) => topic === 'wind').map(({ start, end }) => text.slice(start, end).toUpperCase()),
   );
-  return parseWind(statements[0] ?? '');
+  return parseWind(statements.find((statement) => !WIND_HEIGHT.test(statement)) ?? '');
 }

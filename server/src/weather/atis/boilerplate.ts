@@ -1,6 +1,6 @@
 import type { TextRange } from '../conditions/conditions.schema.js';
 import { LETTER_PHRASE, TIME_PHRASE } from './atis-header.js';
-import { findRanges } from './text-ranges.js';
+import { findRanges } from '../conditions/text-ranges.js';
 
 const STATION_AND_TYPE = String.raw`(?:\b(?:[A-Z]{3,4}\s)?(?:(?:ARR|ARRIVAL|DEP|DEPARTURE)\s)?(?:ATIS\s)?)?`;
 const ACKNOWLEDGEMENT = String.raw`(?:(?:\.{3})?\b(?:ADVS|ADVISE|ADZ|ACK|ACKNOWLEDGE|CONFIRM|INFORM|END\sOF|YOU\sHAVE)\s(?:(?:ON|INITIAL|FIRST|CTC|CONTACT|YOU|HAVE|RECEIPT|OF|ATC|[A-Z]{4})\s){0,6})?`;

@@ -20,14 +20,17 @@ interface CodeMatch {
 
 const LOOKAHEAD_WORD_COUNT = 40;
 
-const KEYWORD = /^(?:(?:COND|RWY|SFC) CODE|RWYCC|RCC|SCC|CC|FICON|RSCD?|RCR|RCAM)\b/;
+const KEYWORD = /^(?:(?:COND|RWY|SFC) CODE|RWYCC|RCC|SCC|CC|FICON|RSCD?|RCR|RCAM|(?:FIELD|SFC|RWY) COND)\b/;
 /** Words between a keyword and its digits. */
 const CODE_PREFIX = /^(?: (?:[.,:-]|FOR|ALL|RWY|IS|ARE|OF|FICON|(?:AT )?(?:TIME )?\d{4}Z?))* /;
 const THIRD_LABEL = '(?:(?:FIRST|SECOND|THIRD|LAST|PART|TDZ|TOUCHDOWN|MID|MIDPOINT|END|ROLLOUT|AND|[.,:/-]) )*';
-const THREE_DIGITS = new RegExp(`^${THIRD_LABEL}([0-6]) ?${THIRD_LABEL}([0-6]) ?${THIRD_LABEL}([0-6])(?= |$)`);
-const ONE_DIGIT = /^([0-6])(?= |$)(?! (?:MM|PCT|\/))/;
+const NO_UNIT = String.raw`(?= |$)(?! (?:PCT|PER|FT|FEET|M|MM|DEG)\b)`;
+const SEPARATE_DIGITS = new RegExp(`^${THIRD_LABEL}([0-6]) ${THIRD_LABEL}([0-6]) ${THIRD_LABEL}([0-6])${NO_UNIT}`);
+const JOINED_DIGITS = new RegExp(`^([0-6])([0-6])([0-6])${NO_UNIT}`);
+const ONE_DIGIT = new RegExp(`^([0-6])${NO_UNIT}(?! /)`);
+/** After a runway, three joined digits are usually a wind direction, unless a time or a surface word follows. */
+const JOINED_DIGITS_WITH_DETAIL = /^([0-6])([0-6])([0-6])(?= (?:(?:AT )?\d{4}|DRY|WET))/;
 const SLASHED_CODE = /^\d \/ \d \/ \d/;
-const WIND_DIRECTION = /^(?:[,:-] )*(?:[0-3]\d0|\d{3} (?:\/|DEG|AT \d\d?\b))/;
 
 /** Words between a runway and the keyword of its own code. */
 const REPORT_PREFIX =
@@ -35,19 +38,19 @@ const REPORT_PREFIX =
 
 const CONTAMINANT =
   /\b(?:SLIPPERY (?:WHEN )?WET|(?:DRY|WET|COMPACTED) SNOW|WET ICE|STANDING WATER|SLUSH|FROST|ICE|SNOW|WET|DAMP|DRY)\b/g;
+const DESCRIPTION_START = /^(?:RWY|SFC|ALL|WHOLE|FIRST|ISSUED|DOWNGRADED|WET|DRY|\d)/;
 const DESCRIPTION_END = /\b(?:TWY|APRONS?|RAMP|TRL|TRANSITION|WIND|VIS|REMAIN\w+|ADZYS|ADVZYS)\b/;
 
 export function findConditionReports(tokens: Token[], clauses: ClassifiedClause[]): ConditionReport[] {
   const keywordIndexes = [...tokens.keys()].filter((index) => KEYWORD.test(joinWords(tokens, index, index + 2)));
   const afterKeyword = keywordIndexes.flatMap((index) => {
-    const match = readCodeAfterKeyword(tokens, index);
+    const match = readCodeAfterKeyword(tokens, clauses, index);
     return match ? [createReport(tokens, clauses, match, findNamedRunways(tokens, clauses, index))] : [];
   });
   // `RSC 15R 5/5/5` names the runway between the keyword and the digits, and one keyword can head several runways.
   const afterRunway = clauses.flatMap(({ mention, after }) => {
-    const followsKeyword = mention.startIndex > (keywordIndexes[0] ?? Infinity);
-    const isCode = SLASHED_CODE.test(after) || (followsKeyword && !WIND_DIRECTION.test(after));
-    const match = isCode ? readCode(tokens, mention.endIndex, THREE_DIGITS) : null;
+    const isCode = mention.startIndex > (keywordIndexes[0] ?? Infinity) || SLASHED_CODE.test(after);
+    const match = isCode ? readCode(tokens, mention.endIndex, [SEPARATE_DIGITS, JOINED_DIGITS_WITH_DETAIL]) : null;
     return match ? [createReport(tokens, clauses, match, mention.runways)] : [];
   });
   return [...afterKeyword, ...afterRunway].toSorted((first, second) => first.start - second.start);
@@ -66,18 +69,21 @@ export function listRunwayConditions(reports: ConditionReport[], activeRunways: 
   return [...conditions.values()];
 }
 
-function readCodeAfterKeyword(tokens: Token[], keywordIndex: number): CodeMatch | null {
+function readCodeAfterKeyword(tokens: Token[], clauses: ClassifiedClause[], keywordIndex: number): CodeMatch | null {
   const words = joinWords(tokens, keywordIndex, keywordIndex + LOOKAHEAD_WORD_COUNT);
   const keyword = KEYWORD.exec(words)?.[0] ?? '';
   const prefix = CODE_PREFIX.exec(words.slice(keyword.length))?.[0] ?? '';
   const codeIndex = keywordIndex + countWords(keyword) + countWords(prefix);
-  // After RSC, RCR or RWY, a single digit is a runway number or a friction reading.
-  const allowsOneDigit = !/^(?:RSC|RCR)/.test(keyword) && !prefix.endsWith('RWY ');
-  return readCode(tokens, codeIndex, THREE_DIGITS) ?? (allowsOneDigit ? readCode(tokens, codeIndex, ONE_DIGIT) : null);
+  if (clauses.some(({ mention }) => mention.startIndex <= codeIndex && codeIndex < mention.endIndex)) return null;
+
+  // The general headings also lead friction readings and free text, where one digit is no code.
+  const isGeneralHeading = /^(?:RSC|RCR)|COND$/.test(keyword);
+  return readCode(tokens, codeIndex, [SEPARATE_DIGITS, JOINED_DIGITS, ...(isGeneralHeading ? [] : [ONE_DIGIT])]);
 }
 
-function readCode(tokens: Token[], startIndex: number, pattern: RegExp): CodeMatch | null {
-  const match = pattern.exec(joinWords(tokens, startIndex, startIndex + LOOKAHEAD_WORD_COUNT));
+function readCode(tokens: Token[], startIndex: number, patterns: RegExp[]): CodeMatch | null {
+  const followingWords = joinWords(tokens, startIndex, startIndex + LOOKAHEAD_WORD_COUNT);
+  const match = patterns.map((pattern) => pattern.exec(followingWords)).find((candidate) => candidate !== null);
   if (!match) return null;
   const [words, first, second = first, third = first] = match;
   return { code: `${first}/${second}/${third}`, startIndex, endIndex: startIndex + countWords(words) };
@@ -117,7 +123,8 @@ function createReport(
 function describeContaminant(words: string): string | null {
   const [description = ''] = words.replaceAll(/\bDE (?:- )?ICE\b/g, '').split(DESCRIPTION_END, 1);
   const contaminants = description
-    .split(' . ')
+    .split(/(?:^| )\. /)
+    .filter((sentence, index) => index === 0 || DESCRIPTION_START.test(sentence))
     .map((sentence) => sentence.match(CONTAMINANT))
     .find((matches) => matches !== null);
   return contaminants ? capitalize(uniq(contaminants).join(', ')) : null;

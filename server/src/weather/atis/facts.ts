@@ -3,7 +3,7 @@ import type { TextRange } from '../conditions/conditions.schema.js';
 import type { AtisFact, AtisTopic } from './atis.schema.js';
 import type { ConditionReport } from './condition-codes.js';
 import { type ClassifiedClause, isActive } from './runway-use.js';
-import { findGaps, sortRanges } from './text-ranges.js';
+import { findGaps, sortRanges } from '../conditions/text-ranges.js';
 import { tokenize } from './tokens.js';
 import { APPROACH_TYPE, STATEMENT_WORD } from './vocabulary.js';
 import { findWeatherSections } from './weather-sections.js';
@@ -23,6 +23,7 @@ const TOPIC_PATTERNS: [AtisTopic, RegExp][] = [
   ['transitionLevel', /^(?:TRL|TRANSITION LEVEL)\b/],
   ['runwayCondition', SURFACE_WORD],
   ['closure', /\bCLSD\b/],
+  ['approach', new RegExp(`\\b${APPROACH_TYPE}(?: [W-Z])?(?: APCH)?$`)],
 ];
 
 /** Creates a fact for each active runway, closed runway and condition code, with offsets in the whole text. */
@@ -79,9 +80,9 @@ function getWords(text: string): string[] {
     .filter((word) => /\w/.test(word));
 }
 
-/** Drops spacing and punctuation, but keeps signs: -RA is not RA, and -3 is not 3. */
+/** Drops spacing and punctuation, but keeps signs and slashes: -RA is not RA, and 1/2SM is not 12SM. */
 function normalizeMeasurement(text: string): string {
-  return text.replaceAll(/[^\w+-]|[+-](?!\w)/g, '');
+  return text.replaceAll(/[^\w/+-]|[+-](?!\w)/g, '');
 }
 
 function createFact({ start, end }: TextRange, topic: AtisTopic, value: string): AtisFact {

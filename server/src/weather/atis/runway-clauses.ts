@@ -13,6 +13,8 @@ export interface RunwayClause {
   /** Whether the previous mention is in the same sentence. */
   continuesSentence: boolean;
   isFirstMention: boolean;
+  /** Whether the other end of the same runway follows directly, as in `RWY 12 RWY 30 CLSD`. */
+  precedesOtherEnd: boolean;
   /** Whether a NOTAM heading precedes the mention. */
   isInNotices: boolean;
   /** Whether the word RWY carries a colon, as a field of an Australian report does. */
@@ -20,6 +22,7 @@ export interface RunwayClause {
 }
 
 const MAX_CONTEXT_WORD_COUNT = 20;
+const OPPOSITE_END_DIFFERENCE = 18;
 
 const IS_STATEMENT_WORD = new RegExp(`^${STATEMENT_WORD}$`);
 
@@ -30,6 +33,7 @@ export function createRunwayClauses(tokens: Token[], mentions: RunwayMention[]):
   const noticesIndex = tokens.findIndex(({ word }) => word === 'NOTAM');
   return mentions.map((mention, index) => {
     const previous = mentions[index - 1];
+    const next = mentions[index + 1];
     const precedingText = joinWords(tokens, previous?.endIndex, mention.startIndex);
     const continuesSentence = previous !== undefined && !precedingText.split(' ').includes(SENTENCE_END);
     const before = getWordsBefore(precedingText, continuesSentence);
@@ -37,13 +41,19 @@ export function createRunwayClauses(tokens: Token[], mentions: RunwayMention[]):
       mention,
       before: before.join(' '),
       leadIn: takeRightWhile(before, (word) => IS_STATEMENT_WORD.test(word)).join(' '),
-      after: getWordsAfter(joinWords(tokens, mention.endIndex, mentions[index + 1]?.startIndex)).join(' '),
+      after: getWordsAfter(joinWords(tokens, mention.endIndex, next?.startIndex)).join(' '),
       continuesSentence,
       isFirstMention: index === 0,
+      precedesOtherEnd: next?.startIndex === mention.endIndex && areOppositeEnds(mention, next),
       isInNotices: noticesIndex >= 0 && noticesIndex < mention.startIndex,
       isLabelled: mention.hasKeyword && tokens[mention.startIndex + 1]?.word === ':',
     };
   });
+}
+
+function areOppositeEnds(first: RunwayMention, second: RunwayMention): boolean {
+  const getNumber = ({ runways }: RunwayMention): number => Number(runways[0]?.slice(0, 2));
+  return Math.abs(getNumber(first) - getNumber(second)) === OPPOSITE_END_DIFFERENCE;
 }
 
 function getWordsBefore(precedingText: string, followsMention: boolean): string[] {

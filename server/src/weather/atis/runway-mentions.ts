@@ -17,7 +17,7 @@ interface Designator {
 }
 
 const MAX_RUNWAY_NUMBER = 36;
-const LOOKAROUND_WORD_COUNT = 10;
+const LOOKAROUND_WORD_COUNT = 14;
 
 const KEYWORD = /^RWY (?:[,:] )*/;
 const SIDE = '(?<side>[LRC])\\b(?! (?:SIDE|TURNS?|TRAFFIC|BASE|DOWNWIND|HAND|LINE|OF)\\b)';
@@ -26,18 +26,19 @@ const DESIGNATOR = new RegExp(
   String.raw`^(?<number>[0-3] \d(?![ ,/]+[0-6][ ,/]+[0-6]\b| / [248]\b)|\d\d?)(?: ?${SIDE}|(?= |$))`,
 );
 const SIDE_ONLY = new RegExp(`^${SIDE}`);
-const SEPARATOR = /^(?:(?:, )*(?:AND|OR|\/) (?:RWY (?:, )?)?|(?:, )+|- )?/;
+const SEPARATOR = /^(?:(?:AND|OR|\/) (?:RWY (?:, )?)?|(?:, )+(?:AND |OR )?|- )?/;
 
 const QUANTITY =
   /^(?:\d )?\d+ (?:PCT|PER|KM|M|MM|SM|NM|MI|MILES?|FT|FEET|FOOT|KTS?|KNOTS?|MINS?|MINUTES|DEG|DEGREES|THSD|THOUSAND|HND|HUNDRED|POINT|INCH|: \d\d|\/ (?:[248] ?IN\w*|\dSM))\b/;
-const CONDITION_CODE = /^[0-6](?: [,/])* [0-6](?: [,/])* [0-6]\b/;
+/** Exactly three digits: in `RWY 4 5 5 5`, the first of the four is the runway. */
+const CONDITION_CODE = /^[0-6](?: [,/])* [0-6](?: [,/])* [0-6]\b(?!(?: [,/])* [0-6]\b(?! \/ [248]| MM))/;
 
 // Without the word RWY or a side letter, a number is a runway only beside one of these.
 const CUE_BEFORE_NUMBER = new RegExp(
-  String.raw`\b(?:${APPROACH_WORD}|${APPROACH_TYPE} (?:[W-Z]|PRM|TO)|VIS|ARR|DEP|(?:ARR|DEP|USE ,) EXP|IN USE|RSCD?)(?: :)?$`,
+  String.raw`\b(?:${APPROACH_WORD}|${APPROACH_TYPE} (?:[W-Z]|PRM|TO)|VIS|ARR|DEP|(?:ARR|DEP|USE ,) EXP|IN USE|PRIMARY AND|RSCD?)(?: :)?$`,
 );
 const CUE_AFTER_NUMBER =
-  /^\d\d? (?:(?:[,/] \d\d? )*(?:[,/]|AND) \d\d?[LRC]\b|FOR (?:ARR|DEP)|COND CODE|[0-6]{3} \d{4})/;
+  /^\d\d? (?:(?:[,/] \d\d? )*(?:[,/]|AND) \d\d?[LRC]\b|(?:AND \d\d? )?FOR (?:ARR|DEP)|COND CODE|[0-6]{3} \d{4})/;
 
 export function findRunwayMentions(tokens: Token[]): RunwayMention[] {
   const mentions: RunwayMention[] = [];
@@ -53,7 +54,8 @@ export function findRunwayMentions(tokens: Token[]): RunwayMention[] {
 function readMention(tokens: Token[], startIndex: number): RunwayMention | null {
   const keyword = KEYWORD.exec(peekWords(tokens, startIndex))?.[0] ?? '';
   const firstIndex = startIndex + countWords(keyword);
-  const first = readDesignator(peekWords(tokens, firstIndex));
+  const words = peekWords(tokens, firstIndex);
+  const first = CONDITION_CODE.test(words) ? null : readDesignator(words);
   if (!first || (keyword === '' && !isRunwayWithoutKeyword(tokens, startIndex))) return null;
 
   const runways = [first.runway];

@@ -14,12 +14,14 @@ const CLOCK_TIME = String.raw`(?:TIME )?(?:\d{4}(?:Z|UTC)?|\d\d : \d\dZ?)\b(?! (
 
 const HAS_APPROACH = new RegExp(String.raw`\b${APPROACH_WORD}\b`);
 const IS_ANNOUNCED = new RegExp(String.raw`\b(?:EXP|${IN_USE})\b`);
-const IN_USE_AFTER = new RegExp(String.raw`^(?:, )*${APPROACH_PHRASE}(?:, )*(?:IS |ARE |NOW )?${IN_USE}\b`);
+const IN_USE_AFTER = new RegExp(
+  String.raw`^(?:, )*${APPROACH_PHRASE}(?:, )*(?:IS |ARE |NOW )?(?:${IN_USE}|IN OPS|SINGLE RWY OPS)\b`,
+);
 
 export const CLOSURE_AFTER =
   /^(?:, )?(?:(?:IS|ARE|NOW|REMAINS?|TEMPO|TEMPORARILY) )*(?:CLSD|UNAVBL|NOT AVBL|NON (?:- )?OPERATIONAL)\b/;
 const LIMITED_CLOSURE = new RegExp(
-  String.raw`^ (?:(?:TO|FOR) (?:ALL )?(?:ARR|DEP|ACFT|JETS?)\b|(?:BTN|WHEN|DAILY|NIGHTLY|NORTH|SOUTH|EAST|WEST)\b|(?:FROM|AT|AFTER) ${CLOCK_TIME})`,
+  String.raw`^ (?:(?:TO|FOR) (?:ALL )?(?:ARR|DEP|ACFT|JETS?)\b|(?:BTN|WHEN|DAILY|NIGHTLY|NORTH|SOUTH|EAST|WEST)\b|(?:FROM |AT |AFTER )?${CLOCK_TIME})`,
 );
 const OTHER_SUBJECT = new RegExp(
   String.raw`\b(?:OF|BTN|FOR|TO|FROM|AT|ON|VIA|NORTH|SOUTH|EAST|WEST|PAPI|GS|GP|DME|RVR|${APPROACH_WORD}(?: [W-Z])?|BTN(?: \S+){1,4} AND)(?: ,)?$`,
@@ -37,7 +39,9 @@ const matchClosure: RunwayRule = ({ before, after }) => {
 const FUTURE_BEFORE = new RegExp(
   String.raw`(?:(?:\bFROM|\bAFTER|^AT) ${CLOCK_TIME}|\bCHANGE|\bLATER)(?: (?:UTC|LOCAL|${STATEMENT_WORD}))*$`,
 );
-const FUTURE_AFTER = new RegExp(`^(?:${STATEMENT_WORD} )*(?:(?:FROM|AFTER|AT) ${CLOCK_TIME}|LATER|SHORTLY)`);
+const FUTURE_AFTER = new RegExp(
+  String.raw`^(?:${STATEMENT_WORD} )*(?:(?:FROM|AFTER|AT) ${CLOCK_TIME}(?!(?: ,)? EXP)|IN \d+ MIN|LATER|SHORTLY)`,
+);
 
 /** `EXP RWY 07C AFTER 1800Z`, `FROM 1400Z EXP RWY 15` */
 const matchFutureChange: RunwayRule = ({ before, after }) =>
@@ -50,7 +54,7 @@ const NOT_OFFERED =
 const matchNotOffered: RunwayRule = ({ after }) => (NOT_OFFERED.test(after) ? 'notInUse' : null);
 
 const SUBORDINATE_BEFORE = new RegExp(
-  String.raw`\b(?:ON|IN|OF|FINAL|MISSED|DURING|AFTER|BEFORE|WHEN|IF|NO|WS|SHEAR|CTC|REQ|CROSS|CROSSING) (?:THE )?` +
+  String.raw`\b(?:ON|IN|OF|FINAL|MISSED|DURING|AFTER|BEFORE|WHEN|IF|NO|WS|SHEAR|CTC|REQ|CROSS|CROSSING|DELAYS? FOR) (?:THE )?` +
     `(?:${APPROACH_PHRASE}${APPROACH_WORD}(?: [W-Z])?|ARR|DEP|ACTIVE|USING)(?: (?:TO|FOR|ON))?$`,
 );
 
@@ -87,6 +91,17 @@ const matchRoleBefore: RunwayRule = ({ mention, before, leadIn, continuesSentenc
   return isPreviousPurpose ? null : parseRoles(LAST_ROLE.exec(leadIn)?.[1]);
 };
 
+const ROLE_AFTER = new RegExp(`^(${ROLES})(?:$| (?:SFC|OPR|WIND|TRL)\\b)`);
+
+/** `RWY: 01L AND R ARR. 01R DEP` */
+const matchRoleAfter: RunwayRule = ({ before, after, isLabelled, continuesSentence }) =>
+  isLabelled || before === ',' || (before === '' && !continuesSentence)
+    ? parseRoles(ROLE_AFTER.exec(after)?.[1])
+    : null;
+
+/** `RWY: 09`: the runway field of a labelled report, whatever the approach field before it says. */
+const matchRunwayField: RunwayRule = ({ isLabelled }) => (isLabelled ? 'inUse' : null);
+
 /** `EXP ILS APCH RWY 25R`, `RNAV RWY 28 APCH IN USE` */
 const matchAnnouncedApproach: RunwayRule = ({ leadIn, after }) => {
   const inUseAfter = IN_USE_AFTER.exec(after)?.[0] ?? '';
@@ -105,27 +120,21 @@ const matchBareApproach: RunwayRule = (clause) => {
   return isFirstMention || /\bAPCH\b/.test(leadIn) || endsStatement(clause) ? 'arrival' : null;
 };
 
-const ROLE_AFTER = new RegExp(`^(${ROLES})(?:$| (?:SFC|OPR|WIND|TRL)\\b)`);
-
-/** `RWY: 01L AND R ARR. 01R DEP` */
-const matchRoleAfter: RunwayRule = ({ before, after, isLabelled }) =>
-  isLabelled || /^[,/]?$/.test(before) ? parseRoles(ROLE_AFTER.exec(after)?.[1]) : null;
-
 const IN_USE_BEFORE = new RegExp(
   String.raw`\b(?:${IN_USE}|EXP|ACTIVE|PRIMARY|SECONDARY)(?: (?:[,:-]|RWY|IS|ARE|ON|TO|USE))*$`,
 );
 
-/** `RWYS 6 AND 33 IN USE`, `RWY IN USE 32R`, `RWY: 09` */
-const matchInUse: RunwayRule = ({ mention, leadIn, after, isLabelled }) => {
+/** `RWYS 6 AND 33 IN USE`, `RWY IN USE 32R` */
+const matchInUse: RunwayRule = ({ mention, leadIn, after }) => {
   const namesRunway = mention.hasKeyword || /\bRWY\b/.test(leadIn);
-  return isLabelled || IN_USE_AFTER.test(after) || (namesRunway && IN_USE_BEFORE.test(leadIn)) ? 'inUse' : null;
+  return IN_USE_AFTER.test(after) || (namesRunway && IN_USE_BEFORE.test(leadIn)) ? 'inUse' : null;
 };
 
 /** `ILS. RWY 26 TRL 60`: some reports open with the runway and no verb. */
 const matchOpeningRunway: RunwayRule = (clause) => {
-  const { mention, before, after, isFirstMention, isInNotices } = clause;
+  const { mention, before, after, isFirstMention, isInNotices, precedesOtherEnd } = clause;
   const isOpening = isFirstMention && !isInNotices && mention.hasKeyword && /^(?:- ?)*$/.test(before);
-  return isOpening && !after.startsWith(',') && endsStatement(clause) ? 'inUse' : null;
+  return isOpening && !precedesOtherEnd && !after.startsWith(',') && endsStatement(clause) ? 'inUse' : null;
 };
 
 /** The first rule that applies decides, so the rules that exclude a runway come first. */
@@ -138,17 +147,18 @@ export const RUNWAY_RULES: RunwayRule[] = [
   matchInUseForRole,
   matchPurposeAfter,
   matchRoleBefore,
+  matchRoleAfter,
+  matchRunwayField,
   matchAnnouncedApproach,
   matchBareApproach,
-  matchRoleAfter,
   matchInUse,
   matchOpeningRunway,
 ];
 
 const NEXT_SUBJECT =
-  'ARR|DEP|EXP|SIMUL|PRIMARY|SECONDARY|SID|RWY|TWY|TRL|TL|TRANSITION|RCR|RSCD?|SFC|MET|METAR|AUTO|WIND|QNH|OPR|CAUTION';
+  '(?:ARR|DEP)(?! , )|EXP|SIMUL|PRIMARY|SECONDARY|SID|RWY|TWY|TRL|TL|TRANSITION|RCR|RSCD?|SFC|MET|METAR|AUTO|WIND|QNH|OPR|CAUTION';
 const STATEMENT_END = new RegExp(
-  String.raw`^${APPROACH_PHRASE}(?:$|[,/-]|(?:${APPROACH_WORD}$|AND|OR|${IN_USE}|FROM|AT|FULL|${NEXT_SUBJECT})\b|\d{4}Z|(?:\d{5}|VRB\d\d)[GK])|APCH IN USE$`,
+  String.raw`^${APPROACH_PHRASE}(?:$|[,/-]|(?:(?:${APPROACH_WORD}|${APPROACH_VARIANT})$|AND|OR|${IN_USE}|FROM|AT|FULL|${NEXT_SUBJECT})\b|\d{4}Z|(?:\d{5}|VRB\d\d)[GK])|APCH IN USE$`,
 );
 
 /** Tells whether the words after the mention end the statement, as opposed to describing the runway. */

@@ -12,9 +12,11 @@ export type RunwayLists = Pick<AtisReport, 'activeRunways' | 'arrivalRunways' | 
 const ACTIVE_USES = new Set<RunwayUse | null>(['arrival', 'departure', 'both', 'inUse']);
 
 /** The words between two items of a plain list. */
-const LIST_LINK = /^(?:(?:[,/]|AND|OR) ?)*$/;
+const LIST_LINK = /^(?:(?:[,/-]|AND|OR) ?)*$/;
 /** The same where the first item carries a detail: `RWY 1R FULL LENGTH AND 1L`, `RWY 10C, TWR FREQ 128.3, RWY 14`. */
 const DETAILED_LIST_LINK = /^(?:(?:, )?(?:FROM|AT|FULL|PRIMARY|TWR FREQ)\b.* (?:,|AND)|, VIS)$/;
+/** The mention heads its own surface report, although it follows a runway in use. */
+const SURFACE_REPORT = /^(?:, )?(?:RWY |SFC )*(?:COND|RWYCC|RCR AT|AT TIME)\b/;
 
 /** Decides the use of each clause. An item of a list that no rule matches takes the use of its neighbour. */
 export function classifyClauses(clauses: RunwayClause[]): ClassifiedClause[] {
@@ -65,7 +67,7 @@ function applyRules(clause: RunwayClause): RunwayUse | null {
 }
 
 function inheritFromPrevious(clause: RunwayClause, previous: ClassifiedClause | undefined): RunwayUse | null {
-  if (!previous || !isActive(previous) || !endsStatement(clause)) return null;
+  if (!previous || !isActive(previous) || !endsStatement(clause) || SURFACE_REPORT.test(clause.after)) return null;
   const isLinked = continuesList(clause) || (clause.continuesSentence && DETAILED_LIST_LINK.test(clause.before));
   return isLinked ? previous.use : null;
 }

@@ -1,9 +1,12 @@
 import type { TextRange } from '../conditions/conditions.schema.js';
 import { WIND_START } from './atis-wind.js';
-import { findGaps, findRanges } from './text-ranges.js';
+import { findGaps, findRanges } from '../conditions/text-ranges.js';
 import { PRESSURE, REPORT_INTRODUCTION } from './weather-sections.js';
 
 const PRESSURE_STATEMENT = String.raw`${PRESSURE}(?:\s?(?:HPA|INCH(?:ES)?))?(?:\s\d{4}\sINCH(?:ES)?)?`;
+
+/** A wind in a trend, at a height, after its own label or from a second sensor stays in its sentence. */
+const NOT_SECONDARY_WIND = String.raw`(?<!(?:TEMPO|BECMG|TREND|(?:TL|FM|AT)\d{4}|AT\s\d{3,4}\s?(?:FT|FEET)|WI?ND:?|(?:WIND|KT|MNM\d\d)\sRWY\s?\d\d[LRC]?)\s?)`;
 
 /** A sentence ends after each match. */
 const SENTENCE_ENDS = [
@@ -14,11 +17,12 @@ const SENTENCE_ENDS = [
 
 /** Many datalink reports have no full stops, so a sentence also starts before each match. */
 const SENTENCE_STARTS = [
-  /(?<=\n)(?:\+\s?)?(?:[A-Z]{2,9}\s)?[A-Z]{2,9}:/g,
+  /(?<=\n)(?:\+ ?)?(?:[A-Z]{2,9} )?[A-Z]{2,9}:/g,
+  /(?<= )(?:\+ ?)?(?:RWY|OPR\sINFO|SFC\sCOND)\s?:/g,
   /(?<=\s)-?(?:TRL|TRANSITION[\s-]LEVEL|RSC\b|\/[A-Z]{3})/g,
   /(?<=\n)RCR\b/g,
   new RegExp(
-    String.raw`(?<=\s)(?<!(?:TEMPO|BECMG|TREND|TL\d{4}|FM\d{4}|WIND|WND|RWY\s?\d\d[LRC]?)\s)(?:[+-]\s?)?(?:RWY\d\d[LRC]?\s)?${REPORT_INTRODUCTION}${WIND_START}`,
+    String.raw`(?<=[\s:,])${NOT_SECONDARY_WIND}(?:[+-]\s?)?(?:RWY\d\d[LRC]?\s)?${REPORT_INTRODUCTION}${WIND_START}`,
     'g',
   ),
 ];

@@ -2,7 +2,7 @@ import type { AtisSpan } from './atis.schema.js';
 import type { ConditionReport } from './condition-codes.js';
 import { CLOSURE_AFTER } from './runway-rules.js';
 import { type ClassifiedClause, isActive } from './runway-use.js';
-import { findRanges, removeOverlaps } from './text-ranges.js';
+import { findRanges, removeOverlaps } from '../conditions/text-ranges.js';
 import { countWords, getTextRange, type Token } from './tokens.js';
 
 const LOW_CONDITION_CODE = /[0-3]/;
@@ -25,7 +25,7 @@ const HAZARD_PHRASES: [AtisSpan['kind'], string][] = [
 ];
 
 const NEGATION_BEFORE = String.raw`(?<!\b(?:NO|NIL)\s(?:SIG\s)?)`;
-const NEGATION_AFTER = String.raw`(?!\s(?:(?:IS|ARE)\s)?(?:NOT|NO\sLONGER|CANCELL?ED|CNL|TERMINATED|ENDED)\b)`;
+const NEGATION_AFTER = String.raw`(?!\s(?:(?:IS|ARE)\s)?(?:NOT|NO\sLONGER|CANCELL?ED|CNL|TERMINATED|ENDED|DETECTION)\b)`;
 
 const HAZARD_PATTERNS = HAZARD_PHRASES.map(([kind, source]) => ({
   kind,

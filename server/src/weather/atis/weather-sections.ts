@@ -1,7 +1,7 @@
 import type { TextRange } from '../conditions/conditions.schema.js';
 import { WIND_START } from './atis-wind.js';
 import type { AtisTopic } from './atis.schema.js';
-import { findRanges, removeOverlaps, trimRange } from './text-ranges.js';
+import { findRanges, removeOverlaps, trimRange } from '../conditions/text-ranges.js';
 
 /** One element of the weather report. A `remark` restates other elements or holds station data. */
 export interface WeatherSection extends TextRange {

@@ -57,11 +57,14 @@ const SANITIZERS = [
   joinMixedFraction,
 ];
 
+/** Bounds the work for one text. An observation or a change group has under 30 groups. */
+const MAX_GROUP_COUNT = 100;
+
 /** Splits METAR or TAF `text` into repaired groups. */
 export function splitGroups(text: string): string[] {
   const collapsedText = text.toUpperCase().replaceAll(/\s+/g, ' ');
   const sanitizedText = SANITIZERS.reduce((current, sanitize) => sanitize(current), collapsedText);
-  return sanitizedText.split(' ').filter((group) => group !== '');
+  return compact(sanitizedText.split(' ', MAX_GROUP_COUNT));
 }
 
 /** Returns the named captures of each group that matches `pattern`, in order. */

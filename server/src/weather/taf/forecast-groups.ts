@@ -2,6 +2,7 @@ import { minBy } from 'es-toolkit';
 import { decodeElements, type Elements } from '../conditions/conditions.js';
 import type { TextRange } from '../conditions/conditions.schema.js';
 import { splitGroups } from '../conditions/groups.js';
+import { trimRange } from '../conditions/text-ranges.js';
 import type { TafChange } from './taf.schema.js';
 
 export interface TimeInterval {
@@ -18,7 +19,7 @@ export interface ForecastGroup extends TimeInterval {
 }
 
 /** Bounds the work of folding, which visits every group for every period. Real forecasts have under 20. */
-const MAX_GROUP_COUNT = 50;
+const MAX_CHANGE_COUNT = 50;
 
 const VALIDITY = /\d{4}\/\d{4}/;
 const ISSUE_TIME = /\d{6}Z/;
@@ -33,9 +34,9 @@ export function parseForecastGroups(raw: string, validity: TimeInterval): Foreca
   const body = findBody(raw);
   const indicators = [...raw.slice(0, body.end).matchAll(CHANGE_INDICATOR)]
     .filter(({ index }) => index >= body.start)
-    .slice(0, MAX_GROUP_COUNT);
+    .slice(0, MAX_CHANGE_COUNT);
 
-  const baseRange = trimRange(raw, body.start, indicators[0]?.index ?? body.end);
+  const baseRange = trimRange(raw, { start: body.start, end: indicators[0]?.index ?? body.end });
   const baseGroup: ForecastGroup = {
     kind: 'FM',
     probabilityPercent: null,
@@ -44,7 +45,7 @@ export function parseForecastGroups(raw: string, validity: TimeInterval): Foreca
     rawRange: baseRange,
   };
   const changeGroups = indicators.flatMap((indicator, index) => {
-    const rawRange = trimRange(raw, indicator.index, indicators[index + 1]?.index ?? body.end);
+    const rawRange = trimRange(raw, { start: indicator.index, end: indicators[index + 1]?.index ?? body.end });
     return parseChangeGroup(raw, indicator, rawRange, validity) ?? [];
   });
   return [baseGroup, ...changeGroups];
@@ -58,11 +59,7 @@ function findBody(raw: string): TextRange {
   return { start, end: length < 0 ? raw.length : start + length };
 }
 
-function trimRange(raw: string, start: number, end: number): TextRange {
-  return { start, end: start + raw.slice(start, end).trimEnd().length };
-}
-
-/** Returns null if the time of the group is unreadable or ends before `validity` starts. */
+/** Returns null if the group names nothing, ends before `validity` starts, or is a BECMG with an unreadable time. */
 function parseChangeGroup(
   raw: string,
   indicator: RegExpExecArray,
@@ -70,16 +67,16 @@ function parseChangeGroup(
   validity: TimeInterval,
 ): ForecastGroup | null {
   const { fromTime, probability } = indicator.groups ?? {};
+  const kind = getKind(indicator[0]);
   const text = raw.slice(rawRange.start + indicator[0].length, rawRange.end);
-  const interval = fromTime ? parseFromTime(fromTime, validity) : parseInterval(text, validity);
+  const elements = decodeGroupText(text);
+  if (kind !== 'FM' && Object.values(elements).every((element) => element === null)) return null;
+
+  // Temporary conditions with an unreadable time could occur at any time.
+  const fallbackInterval = kind === 'BECMG' ? null : validity;
+  const interval = fromTime ? parseFromTime(fromTime, validity) : (parseInterval(text, validity) ?? fallbackInterval);
   if (!interval || interval.endMs <= validity.startMs) return null;
-  return {
-    kind: getKind(indicator[0]),
-    probabilityPercent: probability ? Number(probability) : null,
-    ...interval,
-    elements: decodeGroupText(text),
-    rawRange,
-  };
+  return { kind, probabilityPercent: probability ? Number(probability) : null, ...interval, elements, rawRange };
 }
 
 function getKind(indicator: string): ForecastGroup['kind'] {

@@ -1,4 +1,4 @@
-import type { TextRange } from '../conditions/conditions.schema.js';
+import type { TextRange } from './conditions.schema.js';
 
 /** Returns the range of each match of the global `pattern`. */
 export function findRanges(text: string, pattern: RegExp): TextRange[] {
@@ -38,7 +38,7 @@ export function findGaps(text: string, ranges: TextRange[]): TextRange[] {
   const gaps: TextRange[] = [];
   let start = 0;
   for (const range of [...sortRanges(ranges), { start: text.length, end: text.length }]) {
-    gaps.push(trimRange(text, { start, end: range.start }));
+    if (start < range.start) gaps.push(trimRange(text, { start, end: range.start }));
     start = Math.max(start, range.end);
   }
   return gaps.filter((gap) => gap.start < gap.end);
@@ -46,5 +46,6 @@ export function findGaps(text: string, ranges: TextRange[]): TextRange[] {
 
 export function trimRange(text: string, { start, end }: TextRange): TextRange {
   const content = text.slice(start, end);
-  return { start: end - content.trimStart().length, end: start + content.trimEnd().length };
+  const trimmedStart = end - content.trimStart().length;
+  return { start: trimmedStart, end: trimmedStart + content.trim().length };
 }
