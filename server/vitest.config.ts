@@ -6,6 +6,7 @@ export default defineConfig({
     testTimeout: 30_000,
     hookTimeout: 30_000,
     expect: { poll: { timeout: 15_000 } },
+    silent: 'passed-only',
     restoreMocks: true,
     unstubEnvs: true,
   },

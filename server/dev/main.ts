@@ -8,6 +8,7 @@ process.env.DATABASE_URL = DEV_DATABASE_URL;
 process.env.CORS_ORIGINS ||= '*';
 process.env.RATE_LIMIT_PER_MINUTE ||= '0';
 process.env.LOG_LEVEL ||= 'debug';
+process.env.FOLLOW_CYCLE_INTERVAL_MS ||= '10000';
 
 /** Prints problems as plain text, and leaves out the routine start-up and request lines. */
 function printLogLine(line: string): void {

@@ -13,7 +13,7 @@ import { addRequestLog, PinoLoggerService } from './common/logging.js';
 import { RequestValidationPipe } from './common/request-validation.pipe.js';
 import { serverConfig } from './server.config.js';
 
-const BODY_LIMIT_BYTES = 64 * 1024;
+const BODY_LIMIT_BYTES = 256 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
 const RATE_LIMIT_MAX_CLIENTS = 100_000;
 

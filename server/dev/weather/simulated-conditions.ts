@@ -82,7 +82,9 @@ function selectRunways({ runways }: Airport, wind: SimulatedWind): RunwaysInUse 
   );
   if (!arrivalEnd) return { arrival: [], departure: [] };
   const parallelEnd = otherEnds.find(
-    (end) => getAngleDifferenceDeg(end.trueHeadingDeg, arrivalEnd.trueHeadingDeg) < MAX_PARALLEL_ANGLE_DEG,
+    ({ ident, trueHeadingDeg }) =>
+      ident.length === arrivalEnd.ident.length &&
+      getAngleDifferenceDeg(trueHeadingDeg, arrivalEnd.trueHeadingDeg) < MAX_PARALLEL_ANGLE_DEG,
   );
   return { arrival: [arrivalEnd.ident], departure: [(parallelEnd ?? arrivalEnd).ident] };
 }

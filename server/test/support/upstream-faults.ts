@@ -6,6 +6,12 @@ import { sendReply, type UpstreamFault } from './upstream-server.js';
 
 export const RETRY_AFTER_SECONDS = 900;
 
+export const HANG: UpstreamFault = { name: 'a hang', respond: (response) => response.writeHead(200).flushHeaders() };
+export const SERVER_ERROR: UpstreamFault = {
+  name: 'status 500',
+  respond: (response) => sendReply(response, { status: 500, body: 'Internal Server Error' }),
+};
+
 function* generateEndlessBody() {
   const chunk = Buffer.alloc(1024 * 1024, ' ');
   while (true) yield chunk;
@@ -16,9 +22,9 @@ function* generateEndlessBody() {
  * One bad record among good ones depends on the format, so each adapter has its own test for it.
  */
 export const UPSTREAM_FAULTS: UpstreamFault[] = [
-  { name: 'a hang', respond: (response) => response.writeHead(200).flushHeaders() },
+  HANG,
   { name: 'a reset', respond: (response) => response.socket?.resetAndDestroy() },
-  { name: 'status 500', respond: (response) => sendReply(response, { status: 500, body: 'Internal Server Error' }) },
+  SERVER_ERROR,
   {
     name: 'status 429 with Retry-After',
     respond: (response) => sendReply(response, { status: 429, headers: { 'retry-after': `${RETRY_AFTER_SECONDS}` } }),
