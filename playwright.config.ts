@@ -49,10 +49,16 @@ export default defineConfig({
     },
     {
       name: 'app',
-      command: `npx expo export --platform web && npx sirv dist --single --dev --quiet --host 127.0.0.1 --port ${APP_PORT}`,
+      command: 'npx expo export --platform web && npx sirv dist --single --dev --quiet',
       cwd: 'dev',
       url: APP_URL,
-      env: { EXPO_PUBLIC_API_URL: API_URL, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: {
+        HOST: '127.0.0.1',
+        PORT: String(APP_PORT),
+        EXPO_PUBLIC_API_URL: API_URL,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+      },
       reuseExistingServer: !process.env.CI,
       timeout: 900_000,
     },
