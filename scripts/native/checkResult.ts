@@ -1,0 +1,4 @@
+export interface CheckResult {
+  description: string;
+  hasPassed: boolean;
+}
