@@ -7,6 +7,7 @@ import { App } from '../App';
 import { DEV_SERVER_URL } from './devServer';
 import { SIMULATED_LOCATION_STATES, simulatedLocation } from './location/simulatedLocation';
 import { SvgMapSurface } from './map/SvgMapSurface';
+import { PreviewFrame } from './preview/PreviewFrame';
 
 const services: AppServices = {
   api: createApiClient({ baseURL: DEV_SERVER_URL }),
@@ -21,7 +22,11 @@ const storedLocationState = z
 if (storedLocationState.success) simulatedLocation.setState(storedLocationState.data);
 
 function DevRoot(): ReactElement {
-  return <App services={services} />;
+  return (
+    <PreviewFrame>
+      <App services={services} />
+    </PreviewFrame>
+  );
 }
 
 registerRootComponent(DevRoot);

@@ -1,0 +1,3 @@
+export function LockScreenPreview(_props: { onOpenLink: () => void }): null {
+  return null;
+}
