@@ -25,6 +25,10 @@ const commonShape = {
   showCard: z.boolean().default(true).describe('False for a bell alone: no Lock Screen card'),
   state: z
     .object(followStateShape)
+    .refine(({ updatedAt }) => updatedAt.startsWith('20'), {
+      path: ['updatedAt'],
+      error: 'must be in the years 2000 to 2099',
+    })
     .meta({ id: 'FollowStateInput' })
     .nullable()
     .default(null)

@@ -7,5 +7,5 @@ export function getCardSignature({ name, props }: FollowCard): string {
     name === 'SlotCard'
       ? [props.countdown, props.timeLabel, props.tobtLabel, props.tsatLabel, props.detailLabel]
       : [props.destination, props.delayTone];
-  return [...common, ...specific].join('|');
+  return JSON.stringify([...common, ...specific]);
 }
