@@ -1,5 +1,5 @@
 import { Logger } from '@nestjs/common';
-import { differenceInSeconds } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { DependencyHealth } from './health.schema.js';
 
 /** Tracks the state of one feed or of the database, and logs each outage and recovery once. */
