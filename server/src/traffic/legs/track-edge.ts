@@ -36,7 +36,8 @@ export function getTrackEdge(track: Track, movement: Movement): TrackEdge {
     gsKt: findValue('gsKt'),
     trackDeg: findValue('trackDeg'),
     qnhHpa: findValue('qnhHpa'),
-    callsign: ordered.find(({ callsign }) => callsign !== null)?.callsign ?? null,
+    // The first samples after a gap still carry the callsign from before it.
+    callsign: getLastSample(track).callsign,
   };
 
   const sign = isDeparture ? 1 : -1;

@@ -14,7 +14,7 @@ import {
   verticalRateSchema,
 } from './readsb-fields.js';
 
-/** The callsign and altimeter setting appear on some points only. They are carried forward, but not across a gap. */
+/** The altimeter setting appears on some points only. It is carried forward, but not across a longer gap. */
 const MAX_CARRY_SECONDS = 300;
 /** An altimeter set within 1 hPa of this value can be on the standard setting, which says nothing about QNH. */
 const STANDARD_SETTING_HPA = 1013.25;
@@ -68,7 +68,7 @@ function convertPoints(points: z.infer<typeof pointSchema>[], startSeconds: numb
       trackDeg,
       vsFpm: onGround ? null : vsFpm,
       onGround,
-      callsign: details?.flight ?? carried?.callsign ?? null,
+      callsign: details?.flight ?? previous?.callsign ?? null,
       qnhHpa: Math.abs(settingHpa - STANDARD_SETTING_HPA) < 1 ? undefined : settingHpa,
     });
   }

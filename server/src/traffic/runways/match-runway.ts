@@ -15,6 +15,7 @@ interface Corridor {
   driftRatio: number;
   minGradientFtPerNm: number;
   maxGradientFtPerNm: number;
+  ceilingFt: number;
 }
 
 const CORRIDORS: Record<Movement, Corridor> = {
@@ -25,6 +26,7 @@ const CORRIDORS: Record<Movement, Corridor> = {
     driftRatio: 0.012,
     minGradientFtPerNm: 220,
     maxGradientFtPerNm: 420,
+    ceilingFt: 4000,
   },
   departure: {
     lengthNm: 3,
@@ -33,6 +35,8 @@ const CORRIDORS: Record<Movement, Corridor> = {
     driftRatio: 0.1,
     minGradientFtPerNm: 100,
     maxGradientFtPerNm: 1100,
+    // A higher departure can have turned onto the centreline of another runway.
+    ceilingFt: 1500,
   },
 };
 const HALF_WIDTH_NM = 0.12;
@@ -92,7 +96,7 @@ function matchRunwayEnd(
 
   const minHeightFt = distanceNm * corridor.minGradientFtPerNm - getHeightErrorFt(sample);
   const maxHeightFt = pathNm * corridor.maxGradientFtPerNm + getHeightErrorFt(sample);
-  if (heightFt < minHeightFt || heightFt > maxHeightFt) return null;
+  if (heightFt < minHeightFt || heightFt > Math.min(maxHeightFt, corridor.ceilingFt)) return null;
 
   const uncertaintyNm = POSITION_ERROR_NM + surveyErrorNm + distanceNm * corridor.driftRatio;
   const heightErrorFt = Math.abs(heightFt - (minHeightFt + maxHeightFt) / 2);
