@@ -1,4 +1,6 @@
 import type { Airport, Runway } from '@/lib/airports/airport';
+import type { Units } from '@/lib/format/units';
+import { summarizeWeather, type WeatherSettings, type WeatherSummary } from '@/lib/weather/weatherSummary';
 import type {
   AirportWeather,
   AtisLine,
@@ -171,3 +173,22 @@ export function buildWeather(overrides: Partial<AirportWeather> = {}): AirportWe
     ...overrides,
   };
 }
+
+const SETTINGS: WeatherSettings = {
+  autoMag: true,
+  magOverride: {},
+  speedUnit: 'kt',
+  altUnit: 'ft',
+  pressureUnit: 'hpa',
+  visibilityUnit: 'km',
+};
+
+export function buildSummary(
+  weather: Partial<AirportWeather>,
+  airport = buildAirport(),
+  settings: Partial<WeatherSettings> = {},
+): WeatherSummary {
+  return summarizeWeather(airport, buildWeather(weather), { ...SETTINGS, ...settings }, NOW_MS);
+}
+
+export const UNITS: Units = SETTINGS;

@@ -28,24 +28,27 @@ function getChangeTimeMs(hour: TafHour): number {
   return forecast?.fromMs ?? hour.startMs;
 }
 
-/** Names the first change in `hours`, such as "MVFR, then IFR from 17Z". Null without hours. */
-export function describeOutlook(hours: TafHour[]): string | null {
-  const [first] = hours;
-  const last = hours.at(-1);
-  if (first === undefined || last === undefined) return null;
-
+function describeFirstChange(first: TafHour, hours: TafHour[]): string {
   const opening = first.category ?? 'Unknown';
   const isWorseAtTimes = (hour: TafHour): boolean =>
     hour.temporaryCategory !== null &&
     getCategorySeverity(hour.temporaryCategory) > getCategorySeverity(first.category);
   const next = hours.find((hour) => hour.category !== first.category || isWorseAtTimes(hour));
-  if (next === undefined) return `${opening} until ${formatForecastTime(last.startMs + HOUR_MS)}`;
+  if (next === undefined) return `${opening} until ${formatForecastTime(first.startMs + hours.length * HOUR_MS)}`;
   if (next.category !== first.category) {
     return `${opening}, then ${next.category ?? 'unknown'} from ${formatForecastTime(getChangeTimeMs(next))}`;
   }
-  return next.isCurrent
+  return next === first
     ? describeHourCategory(next)
     : `${describeHourCategory(next)} from ${formatForecastTime(next.startMs)}`;
+}
+
+/** Names the first change in `hours`, such as "MVFR, then IFR from 17Z". Null without hours. */
+export function describeOutlook(hours: TafHour[]): string | null {
+  const [first] = hours;
+  if (first === undefined) return null;
+  const outlook = describeFirstChange(first, hours);
+  return first.isCurrent ? outlook : `From ${formatForecastTime(first.prevailing.fromMs)}: ${outlook}`;
 }
 
 /** Introduces a change within an hour: "At times", "Becoming" or "From 17:30Z". */
