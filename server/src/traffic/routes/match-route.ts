@@ -1,4 +1,4 @@
-import { roundToNearestMinutes } from 'date-fns';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { minBy, round } from 'es-toolkit';
 import { getAngleDifferenceDeg } from '../../airports/angles.js';
 import { getBearingDeg, getDistanceNm, getTrackOffset } from '../../airports/geo.js';
