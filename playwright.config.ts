@@ -5,10 +5,11 @@ import { API_PORT, API_URL, APP_PORT, APP_URL } from './e2e/support/addresses';
 const PHONE = { viewport: { width: 390, height: 844 } };
 const TABLET = { viewport: { width: 1180, height: 820 } };
 
+// The headless shell, where it is installed, starts pages faster than the full browser.
+const CHROMIUM_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
+
 const chromiumPath =
-  process.env.CHROMIUM_PATH ??
-  which.sync('chromium', { nothrow: true }) ??
-  which.sync('chromium-browser', { nothrow: true });
+  process.env.CHROMIUM_PATH ?? CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
 if (!chromiumPath) throw new Error('Chromium is not on PATH; install it, or set CHROMIUM_PATH to its executable');
 
 export default defineConfig({
@@ -28,13 +29,13 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: chromiumPath,
-      args: ['--disable-background-networking', '--disable-component-update'],
+      args: ['--disable-gpu', '--disable-background-networking', '--disable-component-update'],
     },
   },
   projects: [
     { name: 'phone', grepInvert: /screenshot:/, use: PHONE },
     { name: 'tablet', grep: /acceptance \d+:|tablet:/, use: TABLET },
-    { name: 'screenshots-phone', grep: /screenshot:/, use: { ...PHONE, deviceScaleFactor: 2 } },
+    { name: 'screenshots-phone', grep: /screenshot:/, use: { ...PHONE, deviceScaleFactor: 1.5 } },
     { name: 'screenshots-tablet', grep: /screenshot:/, use: TABLET },
   ],
   webServer: [

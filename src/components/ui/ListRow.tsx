@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     rowGap: SPACING.sm,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 110, minWidth: '35%', gap: 1 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 88, gap: 1 },
 });
