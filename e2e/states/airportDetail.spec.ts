@@ -13,7 +13,7 @@ import { API_URL } from '../support/addresses';
 import { expect } from '../support/fixtures';
 import { defineScreenStates, setLargeText, setNarrowWindow, setWindowHeight } from '../support/screenStates';
 
-const FULL_HEIGHT = 2500;
+const FULL_HEIGHT = 2800;
 
 const LONG_ATIS =
   'ORD ATIS INFO Z {time}. 26018G31KT 1/2SM R28R/2400V4000FT +SN BLSN VV004 M04/M06 A2961 (TWO NINER SIX ONE). ' +
@@ -50,7 +50,7 @@ defineScreenStates('detail', {
   },
   'forecast-and-limits': async (app) => {
     await seedLimits(app, { crosswindKt: 20, ceilingFt: 1000 });
-    await openWholeAirport(app, 'EHAM', 2900);
+    await openWholeAirport(app, 'EHAM', 3300);
     await selectTafHour(app, 5);
   },
   'runway-from-traffic': async (app) => {
@@ -99,7 +99,7 @@ defineScreenStates('detail', {
   },
   narrow: async (app) => {
     await setNarrowWindow(app.page);
-    await openWholeAirport(app, 'KSEA', 2900);
+    await openWholeAirport(app, 'KSEA', 3100);
     await selectTafHour(app, 2);
   },
   'large-text': async (app) => {

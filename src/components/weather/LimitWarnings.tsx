@@ -12,10 +12,12 @@ import { createThemedStyles, useColors } from '@/theme/themeContext';
 interface LimitWarningsProps {
   exceedances: Exceedance[];
   nowMs: number;
+  /** True for the exceedances of one forecast hour, which may have begun earlier. */
+  isSingleHour?: boolean;
 }
 
 /** Draws nothing when no limit is exceeded: the app never says that conditions are within limits. */
-export function LimitWarnings({ exceedances, nowMs }: LimitWarningsProps): ReactElement | null {
+export function LimitWarnings({ exceedances, nowMs, isSingleHour = false }: LimitWarningsProps): ReactElement | null {
   const styles = useStyles();
   const colors = useColors();
   const units = useUnits();
@@ -26,7 +28,7 @@ export function LimitWarnings({ exceedances, nowMs }: LimitWarningsProps): React
       <View style={styles.texts}>
         {exceedances.map((exceedance) => (
           <Text key={exceedance.kind} variant="support" color="warning">
-            {describeExceedance(exceedance, units, nowMs)}
+            {describeExceedance(exceedance, units, nowMs, isSingleHour ? 'at' : 'from')}
           </Text>
         ))}
         <Text variant="caption">Unofficial estimate</Text>

@@ -39,6 +39,10 @@ function buildWindStat(metar: MetarReport, summary: WeatherSummary, { speedUnit 
   };
 }
 
+function formatCelsius(temperatureC: number | null): string {
+  return temperatureC === null ? UNKNOWN : `${formatTemperature(temperatureC)}C`;
+}
+
 function buildStats(metar: MetarReport, summary: WeatherSummary, units: Units): StatValue[] {
   const { visibilityM, visibilityQualifier, temperatureC, dewPointC, qnhHpa } = metar;
   return [
@@ -48,8 +52,13 @@ function buildStats(metar: MetarReport, summary: WeatherSummary, units: Units): 
       value: visibilityM === null ? UNKNOWN : formatVisibility(visibilityM, units.visibilityUnit, visibilityQualifier),
     },
     { label: 'Ceiling', ...describeCeiling(metar, units.altUnit) },
-    { label: 'Temp', value: temperatureC === null ? UNKNOWN : `${formatTemperature(temperatureC)}C` },
-    { label: 'Dew point', value: dewPointC === null ? UNKNOWN : `${formatTemperature(dewPointC)}C` },
+    { label: 'Temp', value: formatCelsius(temperatureC) },
+    {
+      label: 'Dew point',
+      value: formatCelsius(dewPointC),
+      detail:
+        temperatureC === null || dewPointC === null ? null : `Spread ${formatTemperature(temperatureC - dewPointC)}`,
+    },
     qnhHpa === null
       ? { label: 'QNH', value: UNKNOWN }
       : { label: 'QNH', value: formatPressure(qnhHpa, units.pressureUnit), detail: UNIT_LABELS[units.pressureUnit] },

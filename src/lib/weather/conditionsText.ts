@@ -16,6 +16,7 @@ import {
 import type { Conditions } from './tafHours';
 
 const COVER_LABELS = { FEW: 'few', SCT: 'scattered', BKN: 'broken', OVC: 'overcast', VV: 'vertical visibility' };
+const CEILING_LABELS = { ...COVER_LABELS, VV: 'obscured' };
 const CLOUD_TYPE_LABELS = { CB: 'cumulonimbus', TCU: 'towering cumulus' };
 const MIN_KILOMETRE_VISIBILITY_M = 5000;
 const SIXTEENTHS_PER_MILE = 16;
@@ -83,7 +84,7 @@ function findCeilingLayer({ clouds, ceilingFt }: Conditions): CloudLayer | undef
 export function describeCeiling(conditions: Conditions, unit: AltitudeUnit): { value: string; detail: string | null } {
   const { ceilingFt, clouds, clearSky } = conditions;
   const layer = findCeilingLayer(conditions);
-  const cover = layer?.cover ? upperFirst(COVER_LABELS[layer.cover]) : null;
+  const cover = layer?.cover ? upperFirst(CEILING_LABELS[layer.cover]) : null;
   if (ceilingFt !== null) return { value: formatAltitude(ceilingFt, unit), detail: cover };
   if (layer || (clouds.length === 0 && clearSky === null)) return { value: 'Unknown', detail: cover };
   return { value: 'None', detail: clearSky?.code ?? null };

@@ -17,10 +17,10 @@ export function formatLimitValue(kind: LimitKind, value: number, units: Units): 
   return kind === 'visibilityM' ? formatVisibility(value, units.visibilityUnit) : formatSpeed(value, units.speedUnit);
 }
 
-function describeTime(forecast: Forecast | null, nowMs: number): string {
+function describeTime(forecast: Forecast | null, nowMs: number, preposition: string): string {
   if (forecast === null) return 'now';
   const kind = describeForecastKind(forecast);
-  const start = forecast.fromMs <= nowMs ? 'this hour' : `from ${formatForecastTime(forecast.fromMs)}`;
+  const start = forecast.fromMs <= nowMs ? 'this hour' : `${preposition} ${formatForecastTime(forecast.fromMs)}`;
   return `forecast ${start}${kind ? ` (${kind})` : ''}`;
 }
 
@@ -29,10 +29,11 @@ export function describeExceedance(
   { kind, value, limit, runway, forecast }: Exceedance,
   units: Units,
   nowMs: number,
+  timePreposition: 'from' | 'at' = 'from',
 ): string {
   const valueText = runway
     ? `${formatComponent(value, runway, units.speedUnit)} on ${runway.ident}`
     : formatLimitValue(kind, value, units);
   const comparison = `${runway ? 'over' : 'below'} your ${formatLimitValue(kind, limit, units)} limit`;
-  return `${LIMIT_LABELS[kind]} ${valueText} ${describeTime(forecast, nowMs)}, ${comparison}`;
+  return `${LIMIT_LABELS[kind]} ${valueText} ${describeTime(forecast, nowMs, timePreposition)}, ${comparison}`;
 }

@@ -1,8 +1,8 @@
 import type { EndLayout, RunwayLayout } from './runwayLayout';
 
-const LABEL_WIDTH = 27;
-const LABEL_HEIGHT = 13;
-const END_GAP = 3;
+export const LABEL_WIDTH = 27;
+export const LABEL_HEIGHT = 15;
+const END_GAP = 2;
 const SEPARATION_PASS_COUNT = 12;
 
 function positionBeyondEnd(end: EndLayout, oppositeEnd: EndLayout): EndLayout {

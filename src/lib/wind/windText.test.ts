@@ -48,7 +48,12 @@ describe('formatVariation', () => {
 
 describe('describeRunwayWind', () => {
   it('names the side of the crosswind', () => {
-    const expected = { title: 'Cross 24 kt', detail: 'From the left · head 25 kt', tailwind: 'no tailwind' };
+    const expected = {
+      title: 'Cross 24 kt',
+      detail: 'From the left · head 25 kt',
+      tailwind: 'no tailwind',
+      oppositeEnd: null,
+    };
     expect(describeRunwayWind(buildRunwayWind({}), 'kt')).toEqual(expected);
   });
 
@@ -59,7 +64,7 @@ describe('describeRunwayWind', () => {
 
   it('gives the tailwind of the other end', () => {
     const runway = buildRunwayWind({ oppositeEnd: { ident: '06', tailKt: 25 } });
-    expect(describeRunwayWind(runway, 'kt').tailwind).toBe('tailwind 25 kt on 06');
+    expect(describeRunwayWind(runway, 'kt').oppositeEnd).toBe('Other end, 06: tailwind 25 kt');
   });
 
   it('marks the values of an estimated heading', () => {

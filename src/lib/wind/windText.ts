@@ -73,23 +73,26 @@ export function describeUndirectedWind(wind: Wind, unit: SpeedUnit): { title: st
   return { title: formatWindDirection(wind), detail };
 }
 
-/** "Cross 24 kt", "From the left · head 25 kt" and "no tailwind" */
-export function describeRunwayWind(
-  runway: RunwayWind,
-  unit: SpeedUnit,
-): { title: string; detail: string; tailwind: string } {
+interface RunwayWindText {
+  /** "Cross 24 kt" */
+  title: string;
+  /** "From the left · head 25 kt" */
+  detail: string;
+  /** "no tailwind" or "tailwind 8 kt" */
+  tailwind: string;
+  /** "Other end, 06: tailwind 28 kt" */
+  oppositeEnd: string | null;
+}
+
+export function describeRunwayWind(runway: RunwayWind, unit: SpeedUnit): RunwayWindText {
   const { crossKt, side, headKt, tailKt, oppositeEnd } = runway;
-  const format = (componentKt: number): string => formatComponent(componentKt, runway, unit);
-  const headText = headKt > 0 || tailKt === 0 ? [`head ${format(headKt)}`] : [];
-  const tailTexts = [
-    ...(tailKt > 0 ? [`tailwind ${format(tailKt)}`] : []),
-    ...(oppositeEnd && oppositeEnd.tailKt > 0
-      ? [`tailwind ${format(oppositeEnd.tailKt)} on ${oppositeEnd.ident}`]
-      : []),
-  ];
+  const describeTailwind = (componentKt: number): string =>
+    componentKt > 0 ? `tailwind ${formatComponent(componentKt, runway, unit)}` : 'no tailwind';
+  const sideText = side ? SIDE_LABELS[side] : 'Along the runway';
   return {
-    title: `Cross ${format(crossKt)}`,
-    detail: [side ? SIDE_LABELS[side] : 'Along the runway', ...headText].join(' · '),
-    tailwind: tailTexts.join(' · ') || 'no tailwind',
+    title: `Cross ${formatComponent(crossKt, runway, unit)}`,
+    detail: headKt === 0 && tailKt > 0 ? sideText : `${sideText} · head ${formatComponent(headKt, runway, unit)}`,
+    tailwind: describeTailwind(tailKt),
+    oppositeEnd: oppositeEnd && `Other end, ${oppositeEnd.ident}: ${describeTailwind(oppositeEnd.tailKt)}`,
   };
 }

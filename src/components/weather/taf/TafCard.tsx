@@ -72,7 +72,7 @@ export function TafCard({
           <Text variant="support">Tap an hour for its conditions and runway wind.</Text>
         </View>
       )}
-      <LimitWarnings exceedances={exceedances} nowMs={nowMs} />
+      <LimitWarnings exceedances={exceedances} nowMs={nowMs} isSingleHour={selectedHour !== null} />
       <Divider />
       <RawTaf taf={taf} isValid={status === 'valid'} selectedHour={selectedHour} />
     </Card>

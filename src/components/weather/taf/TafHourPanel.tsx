@@ -50,10 +50,16 @@ interface TafHourPanelProps {
 
 /** The selected hour in words. Its buttons are the full-size alternative to the timeline's narrow hours. */
 export function TafHourPanel({ hour, summary, onSelect }: TafHourPanelProps): ReactElement {
+  const units = useUnits();
   const index = summary.tafHours.indexOf(hour);
   const previousHour = summary.tafHours[index - 1] ?? null;
   const nextHour = summary.tafHours[index + 1] ?? null;
-  const { prevailing, changes } = hour;
+  const { prevailing } = hour;
+  const prevailingText = describeConditions(prevailing.conditions, units);
+  // A deterioration prevails from the start of its BECMG group, so that group can repeat the prevailing conditions.
+  const changes = hour.changes.filter(
+    (change) => hasDifferentWind(change, prevailing) || describeConditions(change.conditions, units) !== prevailingText,
+  );
   return (
     <>
       <View style={styles.header}>

@@ -112,7 +112,7 @@ export function TafTimeline({ hours, exceedancesByHour, selectedHour, onSelect }
       <View aria-hidden style={styles.row}>
         {chunk(hours, hoursPerLabel).map(([hour, ...laterHours], index) => (
           <View key={index} style={{ flex: laterHours.length + 1 }}>
-            {hour && laterHours.length + 1 === hoursPerLabel && (
+            {hour && laterHours.length >= Math.floor(hoursPerLabel / 2) && (
               <Text
                 variant="caption"
                 color={hour.isCurrent ? 'foreground' : 'secondary'}

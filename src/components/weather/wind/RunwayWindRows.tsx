@@ -38,7 +38,7 @@ function RunwayWindRow({
   isWorst: boolean;
   isOld: boolean;
 }): ReactElement {
-  const { title, detail, tailwind } = describeRunwayWind(runway, useUnits().speedUnit);
+  const { title, detail, tailwind, oppositeEnd } = describeRunwayWind(runway, useUnits().speedUnit);
   return (
     <View accessible style={styles.row}>
       <RunwayTile runway={runway} />
@@ -55,6 +55,7 @@ function RunwayWindRow({
             {tailwind}
           </Text>
         </Text>
+        {oppositeEnd && <Text variant="support">{oppositeEnd}</Text>}
       </View>
     </View>
   );

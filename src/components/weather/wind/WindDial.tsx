@@ -1,9 +1,9 @@
 import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Line, Path, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 import type { Airport } from '@/lib/airports/airport';
-import { layOutRunwayLabels } from '@/lib/wind/runwayLabels';
+import { LABEL_HEIGHT, LABEL_WIDTH, layOutRunwayLabels } from '@/lib/wind/runwayLabels';
 import { getPolarPoint, layOutRunways, type RunwayLayout } from '@/lib/wind/runwayLayout';
 import type { ActiveRunway } from '@/lib/wind/runwaySelection';
 import type { Wind } from '@/lib/wind/wind';
@@ -130,7 +130,17 @@ export function WindDial({
         ))}
         {wind && <WindArrow wind={wind} radius={RADIUS} length={ARROW_LENGTH} color={colors[windColor]} />}
         {layOutRunwayLabels(layouts, labelledIdents ?? activeIdents).map(({ ident, x, y }, index) => (
-          <DialLabel key={index} text={ident} x={x} y={y} color={colors.foreground} />
+          <G key={index}>
+            <Rect
+              x={x - LABEL_WIDTH / 2}
+              y={y - LABEL_HEIGHT / 2}
+              width={LABEL_WIDTH}
+              height={LABEL_HEIGHT}
+              rx={4}
+              fill={getTint(colors.card, 0.9)}
+            />
+            <DialLabel text={ident} x={x} y={y} color={colors.foreground} />
+          </G>
         ))}
       </Svg>
     </View>

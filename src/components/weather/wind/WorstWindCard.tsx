@@ -95,7 +95,7 @@ export function WorstWindCard({
           action={{ label: 'Back to now', onPress: onClearForecast }}
         />
       )}
-      {(wind !== null || missingRunwaysText === null) && (
+      {wind && (
         <WindDial
           airport={airport}
           activeRunways={runways.isInUseKnown ? runways.activeRunways : []}
@@ -131,7 +131,7 @@ export function WorstWindCard({
       {!runways.isInUseKnown && missingRunwaysText === null && <UnknownRunwayNote icao={airport.icao} nowMs={nowMs} />}
       {wind && <RunwayWindRows wind={wind} runwayWinds={runwayWinds} isOld={isOld} />}
       {forecastHour && <ForecastWindChanges hour={forecastHour} summary={summary} />}
-      <LimitWarnings exceedances={exceedances} nowMs={nowMs} />
+      <LimitWarnings exceedances={exceedances} nowMs={nowMs} isSingleHour={forecastHour !== null} />
     </Card>
   );
 }
