@@ -23,8 +23,11 @@ defineScreenStates('map', {
     await app.open('/map');
     await expect(app.getText('Looking for aircraft…')).toBeVisible();
   },
-  loaded: (app) => openSchiphol(app, -2),
-  clustered: (app) => openSchiphol(app, -4.5),
+  loaded: (app) => openSchiphol(app, -2.5),
+  async clustered(app) {
+    await openSchiphol(app, -4.2);
+    await expect(app.getButton(/^\d+ aircraft$/).first()).toBeVisible();
+  },
   runways: (app) => openSchiphol(app, 1.5),
   async 'location-denied'(app) {
     await app.setLocationState('denied');

@@ -36,5 +36,7 @@ export async function expectCentered(app: AppDriver, marker: Locator): Promise<v
 export async function zoomMap(app: AppDriver, levelCount: number): Promise<void> {
   const { x, y, width, height } = (await app.page.getByTestId('map').boundingBox())!;
   await app.page.mouse.move(x + width / 2, y + height / 2);
-  await app.page.mouse.wheel(0, -240 * levelCount);
+  // Chromium divides an emulated wheel delta by the pixel ratio.
+  const pixelRatio = await app.page.evaluate(() => devicePixelRatio);
+  await app.page.mouse.wheel(0, -240 * levelCount * pixelRatio);
 }

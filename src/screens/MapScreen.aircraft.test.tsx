@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { updateSettings } from '@/stores/settingsStore';
 
+import { buildSlotFlight } from '../../test/builders/boards';
 import { buildAircraftDetail, buildAircraftPosition, buildFlightRoute } from '../../test/builders/traffic';
 import { TestResponse } from '../../test/createTestApi';
 import { advanceSeconds, renderMapScreen, searchFor } from '../../test/renderMapScreen';
@@ -107,6 +108,12 @@ describe('the aircraft sheet', () => {
     await renderSelected(buildAircraftDetail({ route: buildFlightRoute({ eta: '2027-01-12T13:19:00Z' }) }));
     await advanceSeconds(301);
     expect(screen.queryByText(/^Lands/)).not.toBeOnTheScreen();
+  });
+
+  it('shows the times of the Schiphol board in Amsterdam time', async () => {
+    const times = { scheduled: '2027-01-12T13:05:00Z', estimated: '2027-01-12T13:30:00Z', actual: null };
+    await renderSelected(buildAircraftDetail({ boardFlight: buildSlotFlight({ direction: 'arr', ...times }) }));
+    expect(screen.getByText('Scheduled 14:05 · Expected 14:30')).toBeOnTheScreen();
   });
 
   it('moves the selected aircraft between polls', async () => {

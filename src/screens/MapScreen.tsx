@@ -55,6 +55,8 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactElement {
   useAutoCenter({ linkTarget, selection, selected, centerOn: camera.centerOn });
   useBackToClose(isVisible && selected !== null, clearSelection);
 
+  // An open sheet reports its own failure, and makes the empty and loading notices pointless.
+  const hasTrafficNotice = !selected || (traffic.failure !== null && selected.status !== 'failed');
   const details =
     selected &&
     (layout.isWide ? (
@@ -75,7 +77,7 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactElement {
         layout={layout}
         search={
           <AircraftSearch onSelect={(aircraft) => select(aircraft, 'search')}>
-            {(traffic.failure !== null || !selected) && <TrafficNotice traffic={traffic} />}
+            {hasTrafficNotice && <TrafficNotice traffic={traffic} />}
           </AircraftSearch>
         }
         details={details}

@@ -42,7 +42,7 @@ export function AircraftDetails({ aircraft, onClose }: AircraftDetailsProps): Re
       {position && <AircraftStats position={position} isFresh={freshness === 'fresh'} />}
       {detail?.boardFlight && <BoardTimes flight={detail.boardFlight} />}
       {timedPosition && (
-        <FlightFollowActions position={timedPosition} detail={detail}>
+        <FlightFollowActions key={aircraft.icao24} position={timedPosition} detail={detail}>
           <AddToHistoryButton position={timedPosition} />
         </FlightFollowActions>
       )}

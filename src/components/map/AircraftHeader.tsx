@@ -32,7 +32,7 @@ function LastSeen({ seenAt }: { seenAt: string | null }): ReactElement {
 
 function PhasePill({ phase, freshness }: { phase?: FlightPhase; freshness: PositionFreshness }): ReactElement | null {
   if (phase === 'landed') return <Pill label={PHASE_LABELS.landed} color="good" />;
-  if (freshness === 'expired') return <Pill label="No signal" color="warning" />;
+  if (freshness === 'expired') return <Pill label="Last known" color="warning" />;
   return phase ? <Pill label={PHASE_LABELS[phase]} color={freshness === 'fresh' ? 'accent' : 'secondary'} /> : null;
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { MAP_CONTROL_SHADOW } from '@/theme/mapColors';
 import { SPACING } from '@/theme/metrics';
 
 import { AircraftDetails, type AircraftDetailsProps } from './AircraftDetails';
@@ -17,4 +18,7 @@ export function AircraftPanel(props: AircraftDetailsProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ panel: { flexShrink: 1, padding: 0 }, content: { padding: SPACING.lg } });
+const styles = StyleSheet.create({
+  panel: { flexShrink: 1, padding: 0, boxShadow: MAP_CONTROL_SHADOW },
+  content: { padding: SPACING.lg },
+});

@@ -1,6 +1,7 @@
 import Plane from 'lucide-react-native/icons/plane';
 import Radar from 'lucide-react-native/icons/radar';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { FollowFlightNumberOffer } from '@/components/follows/FollowFlightNumberOffer';
 import { ListRow } from '@/components/ui/ListRow';
@@ -11,6 +12,7 @@ import { useUnits } from '@/hooks/useUnits';
 import { formatAircraftAltitude, joinDetails } from '@/lib/map/aircraftText';
 import { getAircraftName } from '@/lib/map/mapAircraft';
 import type { AircraftPosition } from '@/services/api/generated/types.gen';
+import { MAP_CONTROL_SHADOW } from '@/theme/mapColors';
 
 import { MapNotice } from './MapNotice';
 
@@ -42,6 +44,7 @@ export function AircraftSearch({ onSelect, children }: AircraftSearchProps): Rea
       <SearchField
         placeholder="Registration or flight number"
         autoCapitalize="characters"
+        style={styles.field}
         value={text}
         onChangeText={changeText}
         onSubmitEditing={() => submit(text)}
@@ -66,3 +69,5 @@ export function AircraftSearch({ onSelect, children }: AircraftSearchProps): Rea
     </>
   );
 }
+
+const styles = StyleSheet.create({ field: { boxShadow: MAP_CONTROL_SHADOW } });

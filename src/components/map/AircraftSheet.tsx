@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '@/theme/metrics';
+import { MAP_CONTROL_SHADOW } from '@/theme/mapColors';
 import { createThemedStyles } from '@/theme/themeContext';
 
 import { AircraftDetails, type AircraftDetailsProps } from './AircraftDetails';
@@ -68,6 +69,7 @@ const useStyles = createThemedStyles((colors) =>
       borderBottomWidth: 0,
       borderColor: colors.border,
       backgroundColor: colors.card,
+      boxShadow: MAP_CONTROL_SHADOW,
     },
     handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'flex-end' },
     grip: { width: 36, height: 5, borderRadius: RADIUS.pill, backgroundColor: colors.border },

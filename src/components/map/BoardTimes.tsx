@@ -1,32 +1,46 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { GateSign } from '@/components/boards/GateSign';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { formatLocalTime } from '@/lib/format/time';
+import { useNow } from '@/hooks/useNow';
+import { formatBoardTime, isBoardDataOld } from '@/lib/boards/boardTime';
+import { describeFlightStatus, isDisrupted } from '@/lib/boards/flightStatus';
+import { MINUTE_MS } from '@/lib/format/time';
 import { joinDetails } from '@/lib/map/aircraftText';
 import type { SlotFlight } from '@/services/api/generated/types.gen';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/themeContext';
 
-function formatEvent(name: string, time: string | null): string | null {
-  return time && `${name} ${formatLocalTime(time, 'Europe/Amsterdam')}`;
+function formatLatestTime({ direction, scheduled, estimated, actual }: SlotFlight): string | null {
+  if (actual !== null) return `${direction === 'arr' ? 'Landed' : 'Left'} ${formatBoardTime(actual)}`;
+  const isChanged = estimated !== null && formatBoardTime(estimated) !== formatBoardTime(scheduled);
+  return isChanged ? `Expected ${formatBoardTime(estimated)}` : null;
 }
 
 /** What the Schiphol board says about the selected aircraft's flight. */
 export function BoardTimes({ flight }: { flight: SlotFlight }): ReactElement {
   const styles = useStyles();
-  const { direction, scheduled, estimated, actual, belt, isStale } = flight;
-  const latest = formatEvent(direction === 'arr' ? 'Landed' : 'Left', actual) ?? formatEvent('Expected', estimated);
+  const nowMs = useNow(MINUTE_MS);
+  const isStale = flight.isStale || isBoardDataOld(flight.fetchedAt, nowMs);
+  const status = describeFlightStatus(flight);
+  const needsAttention = flight.status === 'delayed' || isDisrupted(flight);
   return (
     <View style={styles.tile}>
       <View style={styles.texts}>
         <Text variant="label">Schiphol board · local time</Text>
         <Text variant="support" color="foreground">
-          {joinDetails([formatEvent('Scheduled', scheduled), latest, belt && `Belt ${belt}`])}
+          {joinDetails([`Scheduled ${formatBoardTime(flight.scheduled)}`, formatLatestTime(flight)])}
         </Text>
+        {needsAttention && (
+          <Text variant="support" color={status.color}>
+            {status.label}
+          </Text>
+        )}
       </View>
       {isStale && <Pill label="stale" color="warning" />}
+      <GateSign flight={flight} />
     </View>
   );
 }

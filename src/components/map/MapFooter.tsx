@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useTrafficSource } from '@/hooks/map/useTrafficSource';
 import { getTint } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
+import { MAP_CONTROL_SHADOW } from '@/theme/mapColors';
 import { createThemedStyles } from '@/theme/themeContext';
 
 import { MapLegend } from './MapLegend';
@@ -62,6 +63,7 @@ const useStyles = createThemedStyles((colors) =>
       borderWidth: 1,
       borderColor: colors.border,
       backgroundColor: colors.card,
+      boxShadow: MAP_CONTROL_SHADOW,
     },
     credit: {
       alignSelf: 'flex-end',

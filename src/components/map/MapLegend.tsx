@@ -12,7 +12,7 @@ import { ALTITUDE_BANDS, BAND_FLOOR_FT, type AltitudeBand } from '@/lib/map/alti
 import { MARKER_IMAGE_SIZE_PT, type AircraftSymbol } from '@/lib/map/markers';
 import type { TrafficSourceInfo } from '@/services/api/generated/types.gen';
 import { MARKER_IMAGES } from '@/services/map/markerImages';
-import { MAP_COLORS } from '@/theme/mapColors';
+import { MAP_COLORS, MAP_CONTROL_SHADOW } from '@/theme/mapColors';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/theme/metrics';
 import { createThemedStyles, usePaletteName } from '@/theme/themeContext';
 
@@ -38,7 +38,7 @@ function listSymbolMeanings(unit: AltitudeUnit): [AircraftSymbol, string][] {
     ['high', `From ${formatAltitude(high, unit)}`],
     ['medium', `From ${formatAltitude(medium, unit)}`],
     ['low', `Below ${formatAltitude(medium, unit)}`],
-    ['ground', 'On the ground, or altitude unknown'],
+    ['ground', 'On the ground (when zoomed in), or altitude unknown'],
     ['stale', 'Not seen for over a minute'],
     ['expired', 'Last known position, over 5 minutes old'],
   ];
@@ -108,6 +108,7 @@ const useStyles = createThemedStyles((colors) =>
       borderWidth: 1,
       borderColor: colors.border,
       backgroundColor: colors.card,
+      boxShadow: MAP_CONTROL_SHADOW,
     },
     band: { minWidth: 30, gap: 3, paddingTop: SPACING.xs },
     swatch: { height: 4, borderRadius: RADIUS.pill },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { RADIUS } from '@/theme/metrics';
+import { MAP_CONTROL_SHADOW } from '@/theme/mapColors';
 import { createThemedStyles } from '@/theme/themeContext';
 
 /** A banner on an opaque ground, so that it reads over the map. */
@@ -16,5 +17,7 @@ export function MapNotice(props: ComponentProps<typeof Banner>): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) =>
-  StyleSheet.create({ notice: { borderRadius: RADIUS.button, backgroundColor: colors.card } }),
+  StyleSheet.create({
+    notice: { borderRadius: RADIUS.button, backgroundColor: colors.card, boxShadow: MAP_CONTROL_SHADOW },
+  }),
 );

@@ -43,7 +43,7 @@ export type MapViewport = MapCamera & MapSize;
 
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 15;
-export const REGION_ZOOM = 8;
+export const REGION_ZOOM = 7.5;
 export const AIRPORT_ZOOM = 10;
 export const WORLD_CAMERA: MapCamera = { center: { lat: 0, lon: 0 }, zoom: MIN_ZOOM };
 

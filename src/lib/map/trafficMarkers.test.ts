@@ -39,6 +39,14 @@ describe('buildTrafficMarkers', () => {
     expect(buildMarkers({ traffic: buildTraffic(9, CENTER, 0.2) }).aircraft).toHaveLength(9);
   });
 
+  it.each([
+    [8, 0],
+    [10, 1],
+  ])('at zoom %i shows %i aircraft on the ground', (zoom, markerCount) => {
+    const traffic = [buildAircraftPosition({ onGround: true, altFt: null })];
+    expect(buildMarkers({ traffic, viewport: buildViewport(zoom) }).aircraft).toHaveLength(markerCount);
+  });
+
   it('culls an aircraft outside the viewport', () => {
     expect(buildMarkers({ traffic: [buildAircraftPosition({ lon: 20 })] }).aircraft).toEqual([]);
   });

@@ -24,6 +24,8 @@ export interface TrafficMarkers {
 const MAX_MARKER_COUNT = 200;
 /** Markers just outside the viewport are mounted, so that a short pan reveals no empty strip. */
 const CULLING_MARGIN_PT = 64;
+/** Further out, an airport's ground traffic is an unreadable pile. */
+const MIN_GROUND_TRAFFIC_ZOOM = 9.5;
 
 /** Returns `followed` with each position replaced by the one in `traffic` where that is newer. */
 export function updateFollowed(followed: readonly MapAircraft[], traffic: readonly MapAircraft[]): MapAircraft[] {
@@ -45,6 +47,7 @@ export function buildTrafficMarkers(input: TrafficMarkersInput): TrafficMarkers 
   const shownTraffic = traffic.filter(
     (aircraft) =>
       isShown(aircraft) &&
+      (!aircraft.onGround || viewport.zoom >= MIN_GROUND_TRAFFIC_ZOOM) &&
       !followedAddresses.has(aircraft.icao24) &&
       getPositionFreshness(aircraft.seenAt, nowMs) !== 'expired',
   );

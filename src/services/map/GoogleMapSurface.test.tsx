@@ -67,8 +67,8 @@ describe('GoogleMapSurface', () => {
   });
 
   it.each([
-    ['dim', '#1A1C27'],
-    ['bright', '#F7F7F9'],
+    ['dim', '#1C1F2C'],
+    ['bright', '#F1F2F6'],
   ] as const)('styles the land for the %s theme', async (paletteName, color) => {
     await render(<PaletteContext value={paletteName}>{buildSurface()}</PaletteContext>);
     expect(getMap().props.customMapStyle).toContainEqual({ elementType: 'geometry', stylers: [{ color }] });

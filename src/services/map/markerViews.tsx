@@ -10,7 +10,7 @@ import { FONTS, TEXT_STYLES } from '@/theme/typography';
 
 // The content of the markers that are not images. Each surface positions them in its own way.
 
-const MAX_FONT_SCALE = 1.3;
+const LABEL_TEXT_PROPS = { maxFontSizeMultiplier: 1.3, numberOfLines: 1 };
 const LARGE_CLUSTER_SIZE = 100;
 
 /** The bottom centre of this view is the labelled position. */
@@ -20,11 +20,19 @@ export function LabelView({ kind, title, status, category, detail }: LabelMarker
   return (
     <View style={styles.label}>
       <View style={styles.bubble}>
-        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={1} style={styles.title}>
+        <Text {...LABEL_TEXT_PROPS} style={styles.title}>
           {title}
-          {status !== null && <Text style={{ color: statusColor }}>{`  ${status}`}</Text>}
-          {detail !== null && <Text style={styles.detail}>{`  ${detail}`}</Text>}
         </Text>
+        {status !== null && (
+          <Text {...LABEL_TEXT_PROPS} style={[styles.title, { color: statusColor }]}>
+            {status}
+          </Text>
+        )}
+        {detail !== null && (
+          <Text {...LABEL_TEXT_PROPS} style={styles.detail}>
+            {detail}
+          </Text>
+        )}
       </View>
       <View style={kind === 'airport' ? styles.stem : styles.symbolClearance} />
     </View>
@@ -59,6 +67,8 @@ const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     label: { alignItems: 'center', justifyContent: 'flex-end', minHeight: MIN_TARGET_SIZE },
     bubble: {
+      flexDirection: 'row',
+      gap: 6,
       paddingHorizontal: SPACING.sm,
       paddingVertical: 5,
       borderRadius: RADIUS.tile,
@@ -67,7 +77,7 @@ const useStyles = createThemedStyles((colors) =>
       backgroundColor: colors.card,
     },
     title: { ...TEXT_STYLES.caption, fontFamily: FONTS.heavy, color: colors.foreground },
-    detail: { fontFamily: FONTS.semibold },
+    detail: { ...TEXT_STYLES.caption, color: colors.foreground },
     stem: { width: 1.5, height: 17, backgroundColor: colors.secondary },
     symbolClearance: { height: 17 },
     clusterTarget: { ...CENTERED, width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE },
