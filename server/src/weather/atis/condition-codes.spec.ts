@@ -19,6 +19,8 @@ describe('runway conditions', () => {
     ['LDG RWY 8. DEPG RWY 17. CONDITION CODES FOR ALL RWYS, 4, 4, 4.', ['08 4/4/4', '17 4/4/4']],
     ['LDG RWY 8. DEPG RWY 17. RWY COND CODE 5, 5, 5.', ['08 5/5/5', '17 5/5/5']],
     ['LDG RWY 8, 17. ALL RWYS COND CODE 5 5 5. RWY 8 COND CODE 3 3 3.', ['17 5/5/5', '08 3/3/3']],
+    ['LDG RWY 8. RWY 7 100 PCT WET SNOW, RWYCC 3 3 3.', ['07 3/3/3']],
+    ['LDG RWY 8. CONDITION CODES 4/4/4 FOR RWY 17 AT 0910Z.', ['17 4/4/4']],
     ['ALL RWYS COND CODE 5 5 5.', ['ALL 5/5/5']],
     ['RWY 17 RWYCC 5/5/5. RWY 17. 100 PERCENT WET.', ['17 5/5/5']],
     ['RWY 17 RWYCC 5/5/5. WIND RWY 17 160/05KT', ['17 5/5/5']],

@@ -1,5 +1,6 @@
-import { capitalize, uniq } from 'es-toolkit';
+import { capitalize, uniq, uniqBy } from 'es-toolkit';
 import type { TextRange } from '../conditions/conditions.schema.js';
+import { sortRanges } from '../conditions/text-ranges.js';
 import type { RunwayCondition } from './atis.schema.js';
 import { type ClassifiedClause, continuesList, isActive } from './runway-use.js';
 import { countWords, getTextRange, joinWords, type Token } from './tokens.js';
@@ -20,7 +21,7 @@ interface CodeMatch {
 
 const LOOKAHEAD_WORD_COUNT = 40;
 
-const KEYWORD = /^(?:(?:COND|RWY|SFC) CODE|RWYCC|RCC|SCC|CC|FICON|RSCD?|RCR|RCAM|(?:FIELD|SFC|RWY) COND)\b/;
+const KEYWORD = /^(?:(?:COND|RWY|SFC) CODE|RWYCC|RCC|SCC|CC|FICON|RSCD?|RCR|RCAM|CODE|(?:FIELD|SFC|RWY) COND)\b/;
 /** Words between a keyword and its digits. */
 const CODE_PREFIX = /^(?: (?:[.,:-]|FOR|ALL|RWY|IS|ARE|OF|FICON|(?:AT )?(?:TIME )?\d{4}Z?))* /;
 const THIRD_LABEL = '(?:(?:FIRST|SECOND|THIRD|LAST|PART|TDZ|TOUCHDOWN|MID|MIDPOINT|END|ROLLOUT|AND|[.,:/-]) )*';
@@ -36,6 +37,9 @@ const SLASHED_CODE = /^\d \/ \d \/ \d/;
 const REPORT_PREFIX =
   /^(?:(?:[.,:-]|RWY|SFC|FIELD|COND|REPORT|REPORTED|RCR|RSCD?|ISSUED|OBSERVED|AT|TIME|IS|WET|DRY|UTC|Z|(?:AT)?\d{4,8}Z?)(?: |$))*$/;
 
+/** The same where a description comes first: `RWY 14 100 PCT WET, RWYCC 5 5 5`. */
+const SURFACE_DESCRIPTION = /^(?!.*(?:\.|\bALL\b)).{0,40}\b(?:PCT|WET|DRY|SNOW|ICE|SLUSH|BRAKING)\b.{0,60}$/;
+
 const CONTAMINANT =
   /\b(?:SLIPPERY (?:WHEN )?WET|(?:DRY|WET|COMPACTED) SNOW|WET ICE|STANDING WATER|SLUSH|FROST|ICE|SNOW|WET|DAMP|DRY)\b/g;
 const DESCRIPTION_START = /^(?:RWY|SFC|ALL|WHOLE|FIRST|ISSUED|DOWNGRADED|WET|DRY|\d)/;
@@ -45,7 +49,9 @@ export function findConditionReports(tokens: Token[], clauses: ClassifiedClause[
   const keywordIndexes = [...tokens.keys()].filter((index) => KEYWORD.test(joinWords(tokens, index, index + 2)));
   const afterKeyword = keywordIndexes.flatMap((index) => {
     const match = readCodeAfterKeyword(tokens, clauses, index);
-    return match ? [createReport(tokens, clauses, match, findNamedRunways(tokens, clauses, index))] : [];
+    if (!match) return [];
+    const runways = findRunwaysBefore(tokens, clauses, index) ?? findRunwaysAfter(tokens, clauses, match.endIndex);
+    return [createReport(tokens, clauses, match, runways ?? [])];
   });
   // `RSC 15R 5/5/5` names the runway between the keyword and the digits, and one keyword can head several runways.
   const afterRunway = clauses.flatMap(({ mention, after }) => {
@@ -53,7 +59,7 @@ export function findConditionReports(tokens: Token[], clauses: ClassifiedClause[
     const match = isCode ? readCode(tokens, mention.endIndex, [SEPARATE_DIGITS, JOINED_DIGITS_WITH_DETAIL]) : null;
     return match ? [createReport(tokens, clauses, match, mention.runways)] : [];
   });
-  return [...afterKeyword, ...afterRunway].toSorted((first, second) => first.start - second.start);
+  return sortRanges(uniqBy([...afterKeyword, ...afterRunway], ({ start }) => start));
 }
 
 /** Gives each runway its code. A code with no runway applies to each of `activeRunways` without one of its own. */
@@ -77,7 +83,7 @@ function readCodeAfterKeyword(tokens: Token[], clauses: ClassifiedClause[], keyw
   if (clauses.some(({ mention }) => mention.startIndex <= codeIndex && codeIndex < mention.endIndex)) return null;
 
   // The general headings also lead friction readings and free text, where one digit is no code.
-  const isGeneralHeading = /^(?:RSC|RCR)|COND$/.test(keyword);
+  const isGeneralHeading = /^(?:RSC|RCR|CODE)|COND$/.test(keyword);
   return readCode(tokens, codeIndex, [SEPARATE_DIGITS, JOINED_DIGITS, ...(isGeneralHeading ? [] : [ONE_DIGIT])]);
 }
 
@@ -90,19 +96,28 @@ function readCode(tokens: Token[], startIndex: number, patterns: RegExp[]): Code
 }
 
 /** Returns the runways that lead up to the keyword at `keywordIndex`, as in `RWY 30L, RWY 30R CONDITION CODES`. */
-function findNamedRunways(tokens: Token[], clauses: ClassifiedClause[], keywordIndex: number): string[] {
+function findRunwaysBefore(tokens: Token[], clauses: ClassifiedClause[], keywordIndex: number): string[] | null {
   const lastIndex = clauses.findLastIndex(({ mention }) => mention.endIndex <= keywordIndex);
   const last = clauses[lastIndex];
-  if (!last) return [];
+  if (!last) return null;
 
   const link = joinWords(tokens, last.mention.endIndex, keywordIndex);
   const endsOtherSentence = isActive(last) && last.leadIn !== '' && link.startsWith('.');
-  if (!REPORT_PREFIX.test(link) || endsOtherSentence) return [];
+  const describesSurface = last.use === null && SURFACE_DESCRIPTION.test(link);
+  if (endsOtherSentence || !(REPORT_PREFIX.test(link) || describesSurface)) return null;
 
   const firstIndex = clauses.findLastIndex(
     (clause, index) => index <= lastIndex && !(continuesList(clause) && clauses[index - 1]?.use === null),
   );
   return clauses.slice(firstIndex, lastIndex + 1).flatMap(({ mention }) => mention.runways);
+}
+
+/** Returns the runways that follow the digits at `codeEndIndex`, as in `CONDITION CODES 5 5 5 FOR RWY 14`. */
+function findRunwaysAfter(tokens: Token[], clauses: ClassifiedClause[], codeEndIndex: number): string[] | null {
+  const next = clauses.find(({ mention }) => mention.startIndex >= codeEndIndex);
+  if (!next || isActive(next)) return null;
+  const link = joinWords(tokens, codeEndIndex, next.mention.startIndex);
+  return link === 'FOR' || link === 'ON' || (link === '' && next.after === '') ? next.mention.runways : null;
 }
 
 function createReport(

@@ -50,22 +50,24 @@ export function createLineFacts(line: string, runwayFacts: AtisFact[]): AtisFact
     return sortRanges([...runwayFacts, ...weatherFacts]);
   }
 
-  const hasCode = runwayFacts.some(({ topic }) => topic === 'runwayCondition');
   const otherFacts = findGaps(line, runwayFacts).flatMap(
-    (gap) => describeClause(gap, getWords(line.slice(gap.start, gap.end)), hasCode) ?? [],
+    (gap) => describeClause(gap, getWords(line.slice(gap.start, gap.end)), runwayFacts) ?? [],
   );
   return sortRanges([...runwayFacts, ...otherFacts]);
 }
 
-function describeClause(range: TextRange, words: string[], isBesideCode: boolean): AtisFact | null {
+function describeClause(range: TextRange, words: string[], runwayFacts: AtisFact[]): AtisFact | null {
   const text = words.join(' ');
   if (NO_CONTENT.test(text) || text === 'CLSD') return null;
 
   if (words.every((word) => IS_STATEMENT_WORD.test(word))) {
     const approachNames = uniq(words.filter((word) => IS_APPROACH_NAME.test(word)));
-    return approachNames.length > 0 ? createFact(range, 'approach', approachNames.join(' ')) : null;
+    if (approachNames.length > 0) return createFact(range, 'approach', approachNames.join(' '));
+    // The runway facts already hold the meaning of words such as DEP and IN USE.
+    if (runwayFacts.length > 0) return null;
   }
 
+  const isBesideCode = runwayFacts.some(({ topic }) => topic === 'runwayCondition');
   const topic = isBesideCode
     ? 'runwayCondition'
     : (TOPIC_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? 'notice');

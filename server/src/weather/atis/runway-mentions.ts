@@ -29,7 +29,7 @@ const SIDE_ONLY = new RegExp(`^${SIDE}`);
 const SEPARATOR = /^(?:(?:AND|OR|\/) (?:RWY (?:, )?)?|(?:, )+(?:AND |OR )?|- )?/;
 
 const QUANTITY =
-  /^(?:\d )?\d+ (?:PCT|PER|KM|M|MM|SM|NM|MI|MILES?|FT|FEET|FOOT|KTS?|KNOTS?|MINS?|MINUTES|DEG|DEGREES|THSD|THOUSAND|HND|HUNDRED|POINT|INCH|: \d\d|\/ (?:[248] ?IN\w*|\dSM))\b/;
+  /^(?:\d \d|\d+) (?:PCT|PER|KM|M|MM|SM|NM|MI|MILES?|FT|FEET|FOOT|KTS?|KNOTS?|MINS?|MINUTES|DEG|DEGREES|THSD|THOUSAND|HND|HUNDRED|POINT|INCH|: \d\d|\/ (?:[248] ?IN\w*|\dSM))\b/;
 /** Exactly three digits: in `RWY 4 5 5 5`, the first of the four is the runway. */
 const CONDITION_CODE = /^[0-6](?: [,/])* [0-6](?: [,/])* [0-6]\b(?!(?: [,/])* [0-6]\b(?! \/ [248]| MM))/;
 

@@ -27,6 +27,8 @@ describe('runways in use', () => {
     ['ESMS DEP ATIS B 0620Z RWY 17 TRL 60', '', '17'],
     ['ESMS ARR ATIS B 0620Z ILS. RWY 17 RWY 17 RWYCC 5 5 5.', '17', ''],
     ['RWY 15 IN USE EXP ILS RWY 15 L APP DEP RWY 15 R', '15L', '15R'],
+    ['VISUAL APCHS ARE BEING CONDUCTED TO RWY 6 AND RWY 15R.', '06 15R', ''],
+    ['LANDING AND DEPARTING SOUTH, RWYS 19L AND 19R.', '19L 19R', '19L 19R'],
     ['ils rwy 9 apch in use', '09', ''],
   ])('reads %j', (text, arrivals, departures) => {
     const { arrivalRunways, departureRunways } = decodeText(text);
@@ -54,6 +56,7 @@ describe('runways in use', () => {
     'ACFT DEPG RWY 17 CTC TWR WHEN READY.',
     'NO DEPARTURES RWY 17.',
     'RWY 17 NOT IN USE.',
+    'RWY 17 IN USE FOR TAXI ONLY.',
     'RWY 17 DEPARTURES, CAUTION OBSTACLES.',
     'VIS 10 KM.',
   ])('finds no further active runway in %j', (notice) => {

@@ -48,7 +48,7 @@ const matchFutureChange: RunwayRule = ({ before, after }) =>
   FUTURE_BEFORE.test(before) || FUTURE_AFTER.test(after) ? 'notInUse' : null;
 
 const NOT_OFFERED =
-  /^(?:(?:APCH|ARR|DEP|FOR|IS|ARE) )*(?:AVBL|UNAVBL|MAY BE|(?:ON|UPON|BY) (?:PILOT )?REQ|O\/R|NOT|NA|OTS|OUT OF)\b/;
+  /^(?:(?:APCH|ARR|DEP|FOR|IS|ARE) )*(?:AVBL|UNAVBL|MAY BE|(?:ON|UPON|BY) (?:PILOT )?REQ|O\/R|NOT|NA|PROHIBITED|OTS|OUT OF|(?:IN USE )?FOR TAXI)\b/;
 
 /** `VISUAL RWY 31 AVBL ON REQ`, `RNAV RWY 28R APCH NOT AUTHORIZED` */
 const matchNotOffered: RunwayRule = ({ after }) => (NOT_OFFERED.test(after) ? 'notInUse' : null);
@@ -73,7 +73,7 @@ const IN_USE_FOR_ROLE = new RegExp(`IN USE FOR (${ROLES})(?: :)?$`);
 const matchInUseForRole: RunwayRule = ({ leadIn }) => parseRoles(IN_USE_FOR_ROLE.exec(leadIn)?.[1]);
 
 const PURPOSE_AFTER = new RegExp(
-  String.raw`^(?:(?:IS )?IN USE |(?:AT|FROM) (?:\S+ ){1,2})?FOR (?:ALL |JET |OTHER )*(${ROLES}|OPS|CIRCUITS?)\b`,
+  String.raw`^(?:(?:IS )?IN USE |(?:AT|FROM) (?:\S+ ){1,2})?FOR (?:ALL |JET |OTHER )*(${ROLES}|OPS|CIRCUIT)\b`,
 );
 
 /** `RWY 34L AND R FOR ARRS AND DEPS` */
@@ -121,7 +121,7 @@ const matchBareApproach: RunwayRule = (clause) => {
 };
 
 const IN_USE_BEFORE = new RegExp(
-  String.raw`\b(?:${IN_USE}|EXP|ACTIVE|PRIMARY|SECONDARY)(?: (?:[,:-]|RWY|IS|ARE|ON|TO|USE))*$`,
+  String.raw`\b(?:${IN_USE}|EXP|ACTIVE|PRIMARY|SECONDARY)(?: (?:[,:-]|RWY|IS|ARE|ON|TO|USE|RADAR|VECTORS))*$`,
 );
 
 /** `RWYS 6 AND 33 IN USE`, `RWY IN USE 32R` */
@@ -158,7 +158,7 @@ export const RUNWAY_RULES: RunwayRule[] = [
 const NEXT_SUBJECT =
   '(?:ARR|DEP)(?! , )|EXP|SIMUL|PRIMARY|SECONDARY|SID|RWY|TWY|TRL|TL|TRANSITION|RCR|RSCD?|SFC|MET|METAR|AUTO|WIND|QNH|OPR|CAUTION';
 const STATEMENT_END = new RegExp(
-  String.raw`^${APPROACH_PHRASE}(?:$|[,/-]|(?:(?:${APPROACH_WORD}|${APPROACH_VARIANT})$|AND|OR|${IN_USE}|FROM|AT|FULL|${NEXT_SUBJECT})\b|\d{4}Z|(?:\d{5}|VRB\d\d)[GK])|APCH IN USE$`,
+  String.raw`^${APPROACH_PHRASE}(?:$|[,/-]|(?:(?:${APPROACH_WORD}|${APPROACH_VARIANT})$|AND|OR|${IN_USE}|FROM|AT|FULL|TO BE|${NEXT_SUBJECT})\b|\d{4}Z|(?:\d{5}|VRB\d\d)[GK])|APCH IN USE$`,
 );
 
 /** Tells whether the words after the mention end the statement, as opposed to describing the runway. */

@@ -7,7 +7,7 @@ export interface ClassifiedClause extends RunwayClause {
   use: RunwayUse | null;
 }
 
-export type RunwayLists = Pick<AtisReport, 'activeRunways' | 'arrivalRunways' | 'departureRunways' | 'closedRunways'>;
+type RunwayLists = Pick<AtisReport, 'activeRunways' | 'arrivalRunways' | 'departureRunways' | 'closedRunways'>;
 
 const ACTIVE_USES = new Set<RunwayUse | null>(['arrival', 'departure', 'both', 'inUse']);
 

@@ -4,7 +4,7 @@ import type { AtisTopic } from './atis.schema.js';
 import { findRanges, removeOverlaps, trimRange } from '../conditions/text-ranges.js';
 
 /** One element of the weather report. A `remark` restates other elements or holds station data. */
-export interface WeatherSection extends TextRange {
+interface WeatherSection extends TextRange {
   topic: AtisTopic | 'remark';
 }
 
