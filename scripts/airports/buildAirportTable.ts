@@ -8,7 +8,7 @@ import { getMagneticVariationDeg } from '../../src/lib/magnetic/magneticVariatio
 import { buildRunwayRow } from './buildRunwayRow';
 import { buildSearchLine } from './buildSearchLine';
 import { shortenAirportName, shortenCityName } from './names';
-import { AIRPORT_OVERRIDES } from './overrides';
+import { AIRPORT_OVERRIDES, SERVED_CITIES } from './overrides';
 import type { AirportRecord, RunwayRecord, SourceTables } from './readSourceTables';
 
 const SIZE_INDEX_BY_TYPE: Record<string, 0 | 1 | 2> = { large_airport: 0, medium_airport: 1, small_airport: 2 };
@@ -90,7 +90,7 @@ export function buildAirportTable(source: SourceTables): AirportTable {
     icao,
     record.iata_code || null,
     shortenAirportName(record.name),
-    shortenCityName(record.municipality),
+    SERVED_CITIES[icao] ?? shortenCityName(record.municipality),
     registerRegion(record.iso_country, findTimeZone(position.lat, position.lon)),
     sizeIndex,
     position.lat,

@@ -2,6 +2,7 @@ import { capitalize, difference, uniq } from 'es-toolkit';
 
 import { CODES_TERMINATOR, GENERIC_WORDS, splitSearchWords } from '../../src/lib/airports/searchWords';
 import { shortenAirportName } from './names';
+import { SERVED_CITIES } from './overrides';
 import type { AirportRecord } from './readSourceTables';
 
 /** Each rule yields another way in which people type the same name. */
@@ -15,7 +16,9 @@ const SPELLING_RULES: [pattern: RegExp, replacement: string][] = [
 
 export function buildSearchLine(icao: string, record: AirportRecord): string {
   const keywords = record.type === 'large_airport' ? record.keywords : '';
-  const text = [record.name, shortenAirportName(record.name), record.municipality, keywords].join(' ');
+  const text = [record.name, shortenAirportName(record.name), SERVED_CITIES[icao], record.municipality, keywords].join(
+    ' ',
+  );
   const spellings = SPELLING_RULES.map(([pattern, replacement]) => text.replace(pattern, replacement));
   const codes = splitSearchWords(`${icao} ${record.iata_code}`);
   const words = difference(uniq(splitSearchWords([text, ...spellings].join(' '))), [...GENERIC_WORDS, ...codes]);

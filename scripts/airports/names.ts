@@ -11,7 +11,7 @@ export function shortenAirportName(officialName: string): string {
     .trim();
 }
 
-/** Drops the district or province: "Paris (Roissy-en-France, Val-d'Oise)" becomes "Paris". */
+/** Drops the district, province or second city: "Paris (Roissy-en-France, Val-d'Oise)" becomes "Paris". */
 export function shortenCityName(municipality: string): string | null {
-  return municipality.replace(/[(,].*$/, '').trim() || null;
+  return municipality.replace(/[(,/].*$/, '').trim() || null;
 }
