@@ -110,7 +110,6 @@ export const notificationKindSchema = z
   ])
   .describe('In order of importance')
   .meta({ id: 'FollowNotificationKind' });
-export type NotificationKind = z.infer<typeof notificationKindSchema>;
 
 export const followNotificationSchema = z
   .object({

@@ -1,6 +1,6 @@
 import { HttpStatus } from '@nestjs/common';
 import apn from '@parse/node-apn';
-import { millisecondsToSeconds } from 'date-fns';
+import { millisecondsToSeconds } from 'date-fns/millisecondsToSeconds';
 import { readFileSync } from 'node:fs';
 import { setTimeout } from 'node:timers/promises';
 import type { HealthMonitor } from '../health/health-monitor.js';

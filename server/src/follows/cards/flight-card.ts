@@ -1,4 +1,4 @@
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { capitalize } from 'es-toolkit';
 import { getExpectedTimeMs } from '../../schiphol/current-flight.js';
 import type { SlotFlight } from '../../schiphol/schiphol.schema.js';

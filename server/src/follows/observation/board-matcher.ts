@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { hoursToMilliseconds } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { AirportsService } from '../../airports/airports.service.js';
 import { getDistanceNm } from '../../airports/geo.js';
 import { getExpectedTimeMs, isUpcoming, selectCurrentFlight } from '../../schiphol/current-flight.js';

@@ -1,4 +1,5 @@
-import { hoursToMilliseconds, minutesToMilliseconds } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { compact, isEqual, union } from 'es-toolkit';
 import type { AtisReport } from '../../weather/atis/atis.schema.js';
 import type { MetarReport } from '../../weather/metar/metar.schema.js';

@@ -6,7 +6,7 @@ import { formatAmsterdamTime, getMinutesBetween, parseOptionalTime } from '../ti
 const MIN_SLOT_MOVE_MIN = 5;
 const FINAL_STATUSES: SlotFlight['status'][] = ['departed', 'landed', 'cancelled', 'diverted'];
 
-export interface BoardChange {
+interface BoardChange {
   baseline: BoardBaseline;
   events: FollowEvent[];
   /** Minutes by which a reported TOBT move is later; 0 without one. */

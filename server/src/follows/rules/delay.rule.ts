@@ -1,4 +1,4 @@
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import type { SlotFlight } from '../../schiphol/schiphol.schema.js';
 import type { FollowEvent, LegState } from '../evaluation-state.js';
 import type { FlightFollow, SlotFollow } from '../follow.schema.js';

@@ -71,10 +71,10 @@ describe('a flight follow', () => {
     expect(titles).toEqual(['KL1002 has landed']);
   });
 
-  it('takes one position at taxi speed as the landing', () => {
+  it('names the airport of the landing', () => {
     const { notifications } = evaluateSeries(follow, {
       '12:00': observeAircraft('approach', '12:00'),
-      '12:01': observeAircraft('approach', '12:01', { position: { onGround: true, gsKt: 20 }, groundAirport: 'AMS' }),
+      '12:01': observeAircraft('landed', '12:01', { groundAirport: 'AMS' }),
     });
 
     expect(notifications).toMatchObject([{ title: 'KL1002 has landed', body: 'It is on the ground at AMS.' }]);

@@ -1,4 +1,4 @@
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import type { SlotFlight } from '../../schiphol/schiphol.schema.js';
 import type { AircraftPosition, FlightRoute, RouteAirport } from '../../traffic/traffic.schema.js';
 import type { FollowEvent, LegState } from '../evaluation-state.js';
@@ -7,7 +7,6 @@ import { parseOptionalTime } from '../time.js';
 import { getBoardStatus } from './board.rule.js';
 
 export const SCHIPHOL_CODE = 'AMS';
-const MAX_TAXI_SPEED_KT = 40;
 const MIN_TURNAROUND_MS = minutesToMilliseconds(20);
 
 const UNOBSERVED_LEG: LegState = {
@@ -88,11 +87,14 @@ function applyPosition(leg: LegState, position: AircraftPosition, observation: F
     return { ...movedLeg, stage: 'airborne', offAtMs: isTakeoffSeen ? phase.sinceMs : null };
   }
 
-  // Positions are a minute apart, and the transponder can be off before a second one confirms the phase.
-  const isTaxiing = position.onGround && position.gsKt !== null && position.gsKt <= MAX_TAXI_SPEED_KT;
-  if (phase.phase !== 'landed' && !isTaxiing) return movedLeg;
-  const onAtMs = phase.phase === 'landed' ? phase.sinceMs : Date.parse(position.seenAt);
-  return { ...movedLeg, route: leg.route, stage: 'landed', onAtMs, landingAirport: observation.groundAirport };
+  if (phase.phase !== 'landed') return movedLeg;
+  return {
+    ...movedLeg,
+    route: leg.route,
+    stage: 'landed',
+    onAtMs: phase.sinceMs,
+    landingAirport: observation.groundAirport,
+  };
 }
 
 /** Another callsign after a long gap means that the landing and the turnaround were not received. */

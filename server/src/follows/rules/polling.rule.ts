@@ -1,4 +1,4 @@
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
 const NEAR_EVENT_WINDOW_MS = minutesToMilliseconds(45);
 const NEAR_EVENT_INTERVAL_MS = minutesToMilliseconds(1);

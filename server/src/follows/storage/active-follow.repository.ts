@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 import { DatabaseService } from '../../database/database.service.js';
 import type { DeviceTable, FollowTable, Tables } from '../../database/tables.js';

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { hoursToMilliseconds, minutesToMilliseconds } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import {
   buildActivityEnd,
   buildActivityStart,

@@ -79,7 +79,9 @@ export class FollowWorker implements OnApplicationBootstrap, BeforeApplicationSh
       if (subjectKeys.length === 0) continue;
       const observations = await this.observer.observe(subjectKeys, { priority: 'worker' });
       for await (const rows of this.repository.readPages({ kind, environments })) {
-        await this.pageProcessor.process(rows, observations);
+        await this.pageProcessor
+          .process(rows, observations)
+          .catch((error: unknown) => logUnexpectedError(this.logger, 'A page of follows failed', error));
         if (this.isStopping) return;
       }
     }
