@@ -9,6 +9,7 @@ import { MAP_COLORS } from '@/theme/mapColors';
 import { usePaletteName } from '@/theme/themeContext';
 import { FONTS } from '@/theme/typography';
 
+import { useLandRings } from './landRings';
 import { buildGraticulePath, buildLandPath, buildLinePath, getViewPoint } from './svgPaths';
 
 const MIN_ZOOM_BY_AIRPORT_SIZE = { large: 6.5, medium: 8.5, small: 10 };
@@ -69,7 +70,7 @@ function AirportSymbol({ airport, viewport }: { airport: Airport; viewport: MapV
 /** Countries, a graticule and airports, in place of Google's tiles. */
 export const BaseMap = memo(function BaseMap({ viewport }: { viewport: MapViewport }): ReactElement {
   const colors = MAP_COLORS[usePaletteName()];
-  const landPath = buildLandPath(viewport);
+  const landPath = buildLandPath(viewport, useLandRings(viewport.zoom));
   return (
     <G>
       <Path

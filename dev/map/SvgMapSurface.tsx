@@ -52,9 +52,6 @@ export function SvgMapSurface(props: MapSurfaceProps): ReactElement {
       {aircraft?.map((marker) => (
         <SvgAircraft key={marker.icao24} {...marker} viewport={viewport} onPress={onAircraftPress} />
       ))}
-      {clusters?.map((cluster) => (
-        <SvgCluster key={cluster.id} {...cluster} viewport={viewport} onPress={onClusterPress} />
-      ))}
       {labels
         ?.filter((label) => isInViewport(viewport, label, LABEL_MARGIN_PT))
         .map((label) => (
@@ -65,6 +62,9 @@ export function SvgMapSurface(props: MapSurfaceProps): ReactElement {
             onPress={label.kind === 'airport' ? onAirportPress : onAircraftPress}
           />
         ))}
+      {clusters?.map((cluster) => (
+        <SvgCluster key={cluster.id} {...cluster} viewport={viewport} onPress={onClusterPress} />
+      ))}
       {selectedAircraft && <SvgAircraft {...selectedAircraft} viewport={viewport} />}
     </View>
   );

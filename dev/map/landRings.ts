@@ -1,6 +1,6 @@
 import { once } from 'es-toolkit';
+import { useEffect, useState } from 'react';
 import { feature } from 'topojson-client';
-import detailedTopology from 'world-atlas/countries-10m.json';
 import coarseTopology from 'world-atlas/countries-50m.json';
 
 import { projectPathToWorld, type WorldPoint } from '@/lib/map/mercator';
@@ -42,9 +42,15 @@ function decodeRings(topology: CountryTopology): LandRing[] {
 }
 
 const getCoarseRings = once(() => decodeRings(coarseTopology));
-const getDetailedRings = once(() => decodeRings(detailedTopology));
+// The detailed atlas is 3.6 MB, so it loads only when the map first zooms in.
+const loadDetailedRings = once(async () => decodeRings((await import('world-atlas/countries-10m.json')).default));
 
 /** Returns the outlines of all countries, from Natural Earth. */
-export function getLandRings(zoom: number): LandRing[] {
-  return zoom < MIN_DETAILED_ZOOM ? getCoarseRings() : getDetailedRings();
+export function useLandRings(zoom: number): LandRing[] {
+  const [detailedRings, setDetailedRings] = useState<LandRing[] | null>(null);
+  const needsDetail = zoom >= MIN_DETAILED_ZOOM;
+  useEffect(() => {
+    if (needsDetail) loadDetailedRings().then(setDetailedRings, console.warn);
+  }, [needsDetail]);
+  return needsDetail && detailedRings ? detailedRings : getCoarseRings();
 }

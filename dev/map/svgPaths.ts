@@ -4,7 +4,7 @@ import type { Coordinates } from '@/lib/geo/greatCircle';
 import { getScreenOffset, type MapViewport, type ScreenOffset } from '@/lib/map/camera';
 import { getWorldSizePt, projectPathToWorld, projectToWorld, type WorldPoint } from '@/lib/map/mercator';
 
-import { getLandRings, type LandRing, type WorldBounds } from './landRings';
+import type { LandRing, WorldBounds } from './landRings';
 
 const WORLD_COPY_OFFSETS = [-1, 0, 1];
 const CLIP_MARGIN_PT = 8;
@@ -70,11 +70,11 @@ function hasOverlap(first: WorldBounds, second: WorldBounds): boolean {
   );
 }
 
-export function buildLandPath(viewport: MapViewport): string {
+export function buildLandPath(viewport: MapViewport, rings: readonly LandRing[]): string {
   const worldSizePt = getWorldSizePt(viewport.zoom);
   return listWorldBounds(viewport)
     .flatMap((bounds) =>
-      getLandRings(viewport.zoom)
+      rings
         .filter((ring) => hasOverlap(ring, bounds))
         .map((ring) => `${formatPath(simplifyRing(ring, bounds, worldSizePt), bounds, worldSizePt)}Z`),
     )

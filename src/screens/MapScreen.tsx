@@ -46,7 +46,7 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactElement {
   const airports = useMemo(
     () =>
       linkTarget?.kind === 'airport'
-        ? unionBy(pinnedAirports, [linkTarget.airport], ({ icao }) => icao)
+        ? unionBy([linkTarget.airport], pinnedAirports, ({ icao }) => icao)
         : pinnedAirports,
     [pinnedAirports, linkTarget],
   );

@@ -5,12 +5,13 @@ import { useSelectedLayer } from '@/hooks/map/useSelectedLayer';
 import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import { SECOND_MS } from '@/lib/format/time';
-import { isInViewport, type MapViewport } from '@/lib/map/camera';
+import type { MapViewport } from '@/lib/map/camera';
 import type { MapLine } from '@/lib/map/lines';
 import type { MapAircraft } from '@/lib/map/mapAircraft';
 import { createAgeLabel, type LabelMarker } from '@/lib/map/markers';
 import { getPositionFreshness } from '@/lib/map/positionAge';
 import { buildTrafficMarkers } from '@/lib/map/trafficMarkers';
+import { selectVisibleLabels } from '@/lib/map/visibleLabels';
 import type { MapSurfaceProps } from '@/services/map/mapSurface';
 
 type DerivedProp = 'aircraft' | 'selectedAircraft' | 'clusters' | 'labels' | 'lines' | 'onAircraftPress';
@@ -27,7 +28,6 @@ interface LiveMapProps extends Omit<MapSurfaceProps, DerivedProp> {
 }
 
 const AGEING_INTERVAL_MS = 5 * SECOND_MS;
-const LABEL_MARGIN_PT = 160;
 /** The selected aircraft and the user's position. */
 const RESERVED_MARKER_COUNT = 2;
 
@@ -53,7 +53,7 @@ export function LiveMap(props: LiveMapProps): ReactElement {
     (aircraft) =>
       aircraft && getPositionFreshness(aircraft.seenAt, nowMs) === 'expired' ? [createAgeLabel(aircraft, nowMs)] : [],
   );
-  const labels = [...airportLabels, ...ageLabels].filter((label) => isInViewport(viewport, label, LABEL_MARGIN_PT));
+  const labels = selectVisibleLabels([...ageLabels, ...airportLabels], viewport);
 
   const otherMarkerCount = labels.length + RESERVED_MARKER_COUNT;
   const markers = useMemo(

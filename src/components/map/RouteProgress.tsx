@@ -87,8 +87,8 @@ const useStyles = createThemedStyles((colors) =>
     bar: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 2 },
     flown: { height: 3, borderRadius: RADIUS.pill, backgroundColor: colors.accent },
     remaining: { height: 3, borderRadius: RADIUS.pill, backgroundColor: colors.border },
-    captions: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.md },
-    column: { flexShrink: 1 },
+    captions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+    column: { flexGrow: 1, flexShrink: 1 },
     trailing: { textAlign: 'right' },
   }),
 );

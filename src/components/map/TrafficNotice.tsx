@@ -15,6 +15,6 @@ export function TrafficNotice({ traffic }: { traffic: Traffic }): ReactElement |
     return <MapNotice icon={WifiOff} message="Offline – traffic is not updating" action={action} />;
   if (failure === 'refused') return <MapNotice message="Couldn’t update traffic" action={action} />;
   if (aircraft.length > 0) return null;
-  const message = isLoading ? 'Looking for aircraft…' : 'No aircraft here. Move the map or search for a flight.';
+  const message = isLoading ? 'Looking for aircraft…' : 'No aircraft here. Move the map or search.';
   return <MapNotice icon={Radar} color="secondary" message={message} />;
 }

@@ -19,6 +19,9 @@ interface ViewportTraffic {
   areaOutline: MapLine | null;
 }
 
+/** Below this ratio of viewport to area, only slivers of the outline would show, in the corners. */
+const MIN_OUTLINE_RATIO = 1.25;
+
 export function useViewportTraffic(viewport: MapViewport, isVisible: boolean): ViewportTraffic {
   const radiusSettingNm = useSettingsStore((settings) => settings.mapRadiusNm);
   const area = useMemo(() => getTrafficArea(viewport, radiusSettingNm), [viewport, radiusSettingNm]);
@@ -31,7 +34,7 @@ export function useViewportTraffic(viewport: MapViewport, isVisible: boolean): V
   );
   const knownAircraft = useMemo(() => [...followed, ...traffic.aircraft], [followed, traffic.aircraft]);
   const areaOutline = useMemo(
-    () => (getViewportRadiusNm(viewport) > area.nm ? buildAreaOutline(area) : null),
+    () => (getViewportRadiusNm(viewport) > area.nm * MIN_OUTLINE_RATIO ? buildAreaOutline(area) : null),
     [viewport, area],
   );
   return { traffic, followed, knownAircraft, areaOutline };

@@ -13,7 +13,7 @@ import { ClusterView, LabelView, UserPositionView } from './markerViews';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const BOTTOM_ANCHOR = { x: 0.5, y: 1 };
-const Z_INDEX = { userPosition: 1, aircraft: 2, cluster: 3, label: 4, selectedAircraft: 5 };
+const Z_INDEX = { userPosition: 1, aircraft: 2, label: 3, cluster: 4, selectedAircraft: 5 };
 const DASH_LENGTH_PT = 5;
 const DASHES_AND_SPACES_PER_LINE = 31;
 
