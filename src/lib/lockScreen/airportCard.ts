@@ -1,0 +1,35 @@
+import type { FlightCardProps, FlightCategory } from '@/services/api/generated';
+
+export type CardPalette = FlightCardProps['palette'];
+
+/** Finished labels. No field is null: iOS keeps widget props in a property list, which cannot hold null. */
+export interface AirportCardProps {
+  icao: string;
+  name: string;
+  link: string;
+  /** "R", "R / G" with a departure ATIS, or empty. */
+  letters: string;
+  /** "ATIS 12:55Z", "ATIS Old 11:20Z" or "No digital ATIS" */
+  atisLabel: string;
+  isAtisOld: boolean;
+  windLabel: string;
+  isWindOld: boolean;
+  /** `none` without a current METAR. */
+  category: FlightCategory | 'none';
+  /** "MVFR · 12:55Z" or "Old · 10:55Z" */
+  reportLabel: string;
+  conditionsLabel: string;
+  accessibilityLabel: string;
+}
+
+/** An airport's card from `startsAtMs` until the next entry starts. */
+export interface AirportCardEntry {
+  startsAtMs: number;
+  card: AirportCardProps;
+}
+
+export interface AirportWidgetProps {
+  palette: CardPalette;
+  /** For each pin, in order: its current card, then the cards that follow as its reports grow old. */
+  timelines: AirportCardEntry[][];
+}
