@@ -1,5 +1,5 @@
 import { tz, tzOffset } from '@date-fns/tz';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { millisecondsInHour } from 'date-fns/constants';
 import type { TimeRange } from './schiphol.sources.js';
 

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useNow } from '@/hooks/useNow';
-import { formatAge, MINUTE_MS } from '@/lib/format/time';
+import { AGE_INTERVAL_MS } from '@/lib/boards/boardTime';
+import { formatAge } from '@/lib/format/time';
 
 interface BoardHeaderProps {
   /** Null while there is no list. */
@@ -20,6 +21,6 @@ export function BoardHeader({ fetchedAt, children }: BoardHeaderProps): ReactEle
 }
 
 function Subtitle({ fetchedAt }: { fetchedAt: string | null }): string {
-  const nowMs = useNow(MINUTE_MS / 6);
-  return fetchedAt === null ? 'Amsterdam time' : `Amsterdam time · ${formatAge(nowMs - Date.parse(fetchedAt))}`;
+  const nowMs = useNow(AGE_INTERVAL_MS);
+  return fetchedAt === null ? 'Amsterdam time' : `Amsterdam time · updated ${formatAge(nowMs - Date.parse(fetchedAt))}`;
 }

@@ -42,7 +42,7 @@ export function BoardPane(props: BoardPaneProps): ReactElement {
 
   const matchingFocusFlights = tab === 'focus' ? searchFlights(focusFlights, query) : [];
   const cardFlights = isBesideFocusCards ? [] : matchingFocusFlights;
-  const isBrowsingFocus = tab === 'focus' && query === '';
+  const isBrowsingFocus = tab === 'focus' && query === '' && (board.flights !== null || board.failure === null);
   const isAnsweredByCards = query !== '' && matchingFocusFlights.length > 0;
   const latestFlight = board.flights?.[0] ?? matchingFocusFlights[0];
 

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Plane from 'lucide-react-native/icons/plane';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
@@ -46,7 +47,7 @@ export function BoardPlaceholder({ tab, board, query, onSelectTab }: BoardPlaceh
           isOffline ? 'The board will load when you reconnect.' : 'Schiphol’s flight data isn’t answering right now.'
         }
       >
-        <Button label="Retry" onPress={board.refresh} />
+        <Button label="Retry" icon={RefreshCw} onPress={board.refresh} />
       </EmptyState>
     );
   }

@@ -37,7 +37,7 @@ export const FlightRow = memo(function FlightRow({
   const oldTime = getDelayMin(flight) === 0 ? null : formatBoardTime(flight.scheduled);
   const gate = flight.gate && !isDisrupted(flight) ? `Gate ${flight.gate}` : null;
   const alias = codeshare && `Also ${codeshare}`;
-  const notes = compact([flight.direction === 'arr' && gate, alias]);
+  const note = alias ?? (flight.direction === 'arr' ? gate : null);
   const spokenLabel = compact([
     flight.flightNo,
     alias,
@@ -57,32 +57,30 @@ export const FlightRow = memo(function FlightRow({
         style={styles.summary}
         onPress={() => onPress(flight)}
       >
-        <View style={styles.lines}>
-          <View style={styles.line}>
+        <View style={styles.columns}>
+          <View style={styles.times}>
             <TabularText
               variant="strong"
               color={getTimeColor(flight)}
-              style={[styles.time, flight.status === 'cancelled' && styles.struck]}
+              style={flight.status === 'cancelled' && styles.struck}
             >
               {time}
             </TabularText>
-            <Text color="secondary" style={styles.details}>
+            {oldTime && (
+              <TabularText variant="caption" style={styles.struck}>
+                {oldTime}
+              </TabularText>
+            )}
+          </View>
+          <View style={styles.details}>
+            <Text color="secondary">
               <Text variant="strong">{flight.flightNo}</Text> {getCityName(flight)}
             </Text>
-          </View>
-          <View style={styles.line}>
-            <View style={styles.time}>
-              {oldTime && (
-                <TabularText variant="caption" style={styles.struck}>
-                  {oldTime}
-                </TabularText>
-              )}
-            </View>
-            <Text variant="caption" style={styles.details}>
+            <Text variant="caption">
               <Text variant="caption" color={status.color}>
                 {status.label}
               </Text>
-              {notes.map((note) => ` · ${note}`).join('')}
+              {note && ` · ${note}`}
             </Text>
           </View>
         </View>
@@ -109,9 +107,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     paddingRight: SPACING.xs,
   },
-  lines: { flex: 1, gap: 1 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  time: { minWidth: TIME_COLUMN_WIDTH },
+  columns: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  times: { minWidth: TIME_COLUMN_WIDTH },
   details: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_DETAILS_WIDTH },
   struck: { textDecorationLine: 'line-through' },
 });

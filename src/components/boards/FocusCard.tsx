@@ -4,19 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { SlotBell } from '@/components/follows/SlotBell';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
-import { Stat } from '@/components/ui/Stat';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useNow } from '@/hooks/useNow';
-import { formatBoardDate, formatSlotTime, getDelayMin, isBoardDataOld, isScheduledAfter } from '@/lib/boards/boardTime';
+import { AGE_INTERVAL_MS, formatBoardDate, isBoardDataOld, isScheduledAfter } from '@/lib/boards/boardTime';
 import { hasCountdown } from '@/lib/boards/countdown';
 import { describeFlightStatus, formatFlightRoute, isDisrupted } from '@/lib/boards/flightStatus';
-import { formatAge, HOUR_MS, MINUTE_MS } from '@/lib/format/time';
+import { hyphenateRegistration } from '@/lib/boards/registration';
+import { formatAge, HOUR_MS } from '@/lib/format/time';
 import type { SlotFlight } from '@/services/api/generated';
 import { useFocusStore } from '@/stores/focusStore';
 import { MIN_TARGET_SIZE, SPACING } from '@/theme/metrics';
 import { FocusHeadline } from './FocusHeadline';
 import { FocusPinButton } from './FocusPinButton';
+import { FocusStats } from './FocusStats';
 import { GateSign } from './GateSign';
 import { SlotDetails } from './SlotDetails';
 import { SlotTimeline } from './SlotTimeline';
@@ -29,7 +30,8 @@ interface FocusCardProps {
 export function FocusCard({ flight, onOpen }: FocusCardProps): ReactElement {
   const isUtc = useFocusStore((focus) => focus.isUtc) && hasCountdown(flight);
   const isTomorrow = isScheduledAfter(flight, formatBoardDate(useNow(HOUR_MS)));
-  const subtitle = compact([formatFlightRoute(flight), isTomorrow && 'Tomorrow', flight.registration]).join(' · ');
+  const registration = flight.registration && hyphenateRegistration(flight.registration);
+  const subtitle = compact([formatFlightRoute(flight), isTomorrow && 'Tomorrow', registration]).join(' · ');
 
   return (
     <Card role="group" aria-label={`Focus flight ${flight.flightNo}`}>
@@ -52,34 +54,18 @@ export function FocusCard({ flight, onOpen }: FocusCardProps): ReactElement {
       </View>
       <View style={styles.headline}>
         <FocusHeadline flight={flight} />
-        <Pill {...describeFlightStatus(flight)} />
+        {!isDisrupted(flight) && <Pill {...describeFlightStatus(flight)} />}
       </View>
       {hasCountdown(flight) && <SlotTimeline tobt={flight.tobt} tsat={flight.tsat} />}
-      <View style={styles.stats}>
-        {listStats(flight, isUtc).map(({ label, value }) => (
-          <Stat key={label} label={label} value={value} style={styles.stat} />
-        ))}
-      </View>
+      <FocusStats flight={flight} isUtc={isUtc} />
       {hasCountdown(flight) && <SlotDetails flight={flight} isUtc={isUtc} />}
       <AgeWarning fetchedAt={flight.slotFetchedAt ?? flight.fetchedAt} />
     </Card>
   );
 }
 
-function listStats(flight: SlotFlight, isUtc: boolean): { label: string; value: string }[] {
-  const createTimeStat = (label: string, time: string | null): { label: string; value: string } | null =>
-    time === null ? null : { label, value: formatSlotTime(time, isUtc) };
-  const scheduled = createTimeStat('Scheduled', flight.scheduled);
-  if (isDisrupted(flight)) return compact([scheduled]);
-  if (flight.direction === 'arr') return compact([scheduled, flight.gate && { label: 'Gate', value: flight.gate }]);
-
-  const estimate = flight.actual === null && getDelayMin(flight) !== 0 ? flight.estimated : null;
-  const slotTimes = [createTimeStat('TOBT', flight.tobt), createTimeStat('TSAT', flight.tsat)];
-  return compact([scheduled, createTimeStat('Estimate', estimate), ...slotTimes]);
-}
-
 function AgeWarning({ fetchedAt }: { fetchedAt: string }): ReactElement | null {
-  const nowMs = useNow(MINUTE_MS / 6);
+  const nowMs = useNow(AGE_INTERVAL_MS);
   if (!isBoardDataOld(fetchedAt, nowMs)) return null;
   return (
     <Text variant="support" color="warning">
@@ -100,6 +86,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
-  stats: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  stat: { flexGrow: 1 },
 });

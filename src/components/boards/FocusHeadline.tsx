@@ -1,19 +1,28 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TabularText, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
 import { formatBoardTime, getExpectedTime } from '@/lib/boards/boardTime';
 import { hasCountdown } from '@/lib/boards/countdown';
 import { isCompleted, isLate } from '@/lib/boards/flightStatus';
 import { formatDuration, MINUTE_MS } from '@/lib/format/time';
 import type { SlotFlight } from '@/services/api/generated';
+import type { ColorName } from '@/theme/colors';
 import { CountdownText } from './CountdownText';
+import { LargeTime } from './LargeTime';
 
 /** The large line of a focus card: the countdown, the time that matters, or why there is none. */
 export function FocusHeadline({ flight }: { flight: SlotFlight }): ReactElement {
-  if (flight.status === 'cancelled') return <Notice title="Not flying" message="Your airline can tell you more." />;
+  if (flight.status === 'cancelled')
+    return <Notice title="Cancelled" color="urgent" message="Your airline can tell you what happens next." />;
   if (flight.status === 'diverted')
-    return <Notice title="Landing elsewhere" message="Tap the flight number to find it on the map." />;
+    return (
+      <Notice
+        title="Diverted"
+        color="urgent"
+        message="It is landing at another airport. Tap the flight number to find it on the map."
+      />
+    );
   if (hasCountdown(flight)) return <CountdownText tobt={flight.tobt} tsat={flight.tsat} />;
   if (flight.direction === 'arr' || isCompleted(flight)) return <EventTime flight={flight} />;
   // `focus` is set once the server has looked up the flight's slot times.
@@ -21,10 +30,12 @@ export function FocusHeadline({ flight }: { flight: SlotFlight }): ReactElement 
   return <Notice title={title} message="The countdown starts once it is set." />;
 }
 
-function Notice({ title, message }: { title: string; message: string }): ReactElement {
+function Notice({ title, message, color }: { title: string; message: string; color?: ColorName }): ReactElement {
   return (
     <View style={styles.block}>
-      <Text variant="code">{title}</Text>
+      <Text variant="code" color={color}>
+        {title}
+      </Text>
       <Text variant="support">{message}</Text>
     </View>
   );
@@ -33,14 +44,7 @@ function Notice({ title, message }: { title: string; message: string }): ReactEl
 function EventTime({ flight }: { flight: SlotFlight }): ReactElement {
   const time = getExpectedTime(flight);
   const label = describeEvent(flight, Date.parse(time) - useNow(MINUTE_MS));
-  return (
-    <View style={styles.block}>
-      <Text variant="label">{label}</Text>
-      <TabularText variant="countdown" color={isLate(flight) ? 'warning' : 'foreground'} maxFontSizeMultiplier={1.3}>
-        {formatBoardTime(time)}
-      </TabularText>
-    </View>
-  );
+  return <LargeTime label={label} value={formatBoardTime(time)} color={isLate(flight) ? 'warning' : 'foreground'} />;
 }
 
 function describeEvent({ status, actual }: SlotFlight, remainingMs: number): string {

@@ -5,8 +5,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import type { BoardState } from '@/hooks/boards/useBoard';
 import { useNow } from '@/hooks/useNow';
-import { formatBoardTime, isBoardDataOld } from '@/lib/boards/boardTime';
-import { MINUTE_MS } from '@/lib/format/time';
+import { AGE_INTERVAL_MS, formatBoardTime, isBoardDataOld } from '@/lib/boards/boardTime';
 import type { SlotFlight } from '@/services/api/generated';
 import { SPACING } from '@/theme/metrics';
 
@@ -19,7 +18,7 @@ interface StaleNoticeProps {
 
 /** Tags the list when the app's request failed, the server's poll failed, or the data is old for another reason. */
 export function StaleNotice({ flight, failure, onRetry }: StaleNoticeProps): ReactElement | null {
-  const nowMs = useNow(MINUTE_MS / 6);
+  const nowMs = useNow(AGE_INTERVAL_MS);
   if (failure === null && !flight.isStale && !isBoardDataOld(flight.fetchedAt, nowMs)) return null;
   return (
     <View aria-live="polite" style={styles.notice}>

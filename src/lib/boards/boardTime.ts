@@ -6,6 +6,8 @@ import type { SlotFlight } from '@/services/api/generated';
 const SCHIPHOL_TIME_ZONE = 'Europe/Amsterdam';
 /** The server polls the board every 30 s and slot times every minute. */
 const MAX_FRESH_AGE_MS = 3 * MINUTE_MS;
+/** How often a displayed age is checked. */
+export const AGE_INTERVAL_MS = 10_000;
 
 /** "14:07" in Amsterdam, whatever the phone's time zone. */
 export function formatBoardTime(instant: Instant): string {

@@ -1,4 +1,4 @@
-import { load } from 'cheerio';
+import { load } from 'cheerio/slim';
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { normalizeFlightNumber } from '../../airlines/flight-number.js';
 import { UpstreamError } from '../../upstream/upstream-error.js';
