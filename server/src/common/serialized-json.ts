@@ -9,14 +9,14 @@ const ACCEPTS_GZIP = /\bgzip\b(?!\s?;\s?q=0(?:\.0*)?(?:,|$))/;
 
 /** A response body that is serialised, compressed and hashed once and sent many times. */
 export interface SerializedJson {
-  body: string;
+  body: Buffer;
   gzipBody: Buffer;
   /** Quoted, without the weak prefix. */
   entityTag: string;
 }
 
 export function serializeJson(value: unknown): SerializedJson {
-  const body = JSON.stringify(value);
+  const body = Buffer.from(JSON.stringify(value));
   return {
     body,
     gzipBody: gzipSync(body, { chunkSize: GZIP_CHUNK_BYTES }),

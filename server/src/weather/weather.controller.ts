@@ -1,5 +1,4 @@
 import { Controller, Get, HttpStatus, Param, Req, Res } from '@nestjs/common';
-import { RouteConfig } from '@nestjs/platform-fastify';
 import { ApiOkResponse, ApiOperation, ApiResponse } from '@nestjs/swagger';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { icaoSchema } from '../common/icao.schema.js';
@@ -13,7 +12,6 @@ export class WeatherController {
   constructor(private readonly service: WeatherService) {}
 
   @Get('airport/:icao/weather')
-  @RouteConfig({ compress: false })
   @ApiOperation({ summary: 'The latest ATIS, METAR and TAF of an airport' })
   @ApiOkResponse({ standardSchema: airportWeatherSchema })
   @ApiResponse({ status: HttpStatus.NOT_MODIFIED, description: 'If-None-Match names the current ETag' })

@@ -1,16 +1,10 @@
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { once } from 'es-toolkit';
-import { readFileSync } from 'node:fs';
-import { parseEnv } from 'node:util';
 import { onTestFinished, vi } from 'vitest';
+import { EMPTY_ENV } from '../../scripts/local-server.js';
 import { AppModule, type SourceModules } from '../../src/app.module.js';
 import { createApp } from '../../src/create-app.js';
 import { LIVE_SOURCES } from '../../src/live-sources.js';
-
-/** Every documented variable, empty: no source has an address unless the test gives it one. */
-export const EMPTY_ENV = Object.fromEntries(
-  Object.keys(parseEnv(readFileSync(new URL('../../.env.example', import.meta.url), 'utf8'))).map((name) => [name, '']),
-);
 
 interface AppOptions {
   env?: Record<string, string>;
