@@ -3,7 +3,7 @@ import { getAirportButton, seedPins } from './support/airportSteps';
 import { getSection, openAirport, scriptWeather } from './support/briefingSteps';
 import { expect, test } from './support/fixtures';
 
-// Variations throughout WMM2025, rounded: Boston 14°W, Paris Orly 2°E. Runway 09 at Seville is 090° true.
+// Variations throughout WMM2025, rounded: Boston 14°W, Toulouse 2°E. Runway 09 at Seville is 090° true.
 
 async function openPinnedCard(app: AppDriver, icao: string) {
   await seedPins(app, [icao]);
@@ -25,9 +25,9 @@ test('acceptance 2: a METAR wind is magnetic at 14°W until MAG WND is tapped', 
 });
 
 test('acceptance 3: a METAR wind is true at 2°E until MAG WND is tapped', async ({ app }) => {
-  await scriptWeather(app, 'LFPO', { metar: { raw: 'LFPO {time} 27012KT 9999 FEW030 08/03 Q1015' } });
+  await scriptWeather(app, 'LFBO', { metar: { raw: 'LFBO {time} 27012KT 9999 FEW030 08/03 Q1015' } });
 
-  const card = await openPinnedCard(app, 'LFPO');
+  const card = await openPinnedCard(app, 'LFBO');
   await expect(card).toContainText('270°T 12 kt');
   await card.click();
   await app.getButton('MAG WND').click();

@@ -105,7 +105,7 @@ defineScreenStates('detail', {
   'large-text': async (app) => {
     await setLargeText(app.page);
     await seedLimits(app, { crosswindKt: 20 });
-    await openWholeAirport(app, 'EHAM', 5200);
+    await openWholeAirport(app, 'EHAM', 6000);
     await selectTafHour(app, 5);
     await expect(getSection(app, 'Worst wind')).toContainText('Forecast');
   },

@@ -31,7 +31,7 @@ const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 0 };
 
 /** Stays above the scrolling reports, so that it is seen with each of them. */
 function RefreshFailure({
-  state: { weather, failure, fetchedAtMs, refresh },
+  state: { weather, failure, fetchedAtMs, isFetching, refresh },
 }: {
   state: AirportWeatherState;
 }): ReactElement {
@@ -42,7 +42,7 @@ function RefreshFailure({
       ) : (
         <Banner
           message={weather ? 'Could not update the weather' : 'Could not load the weather'}
-          action={{ label: 'Retry', onPress: refresh }}
+          action={{ label: isFetching ? 'Retrying…' : 'Retry', onPress: refresh }}
         />
       )}
     </View>

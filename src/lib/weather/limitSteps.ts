@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { METERS_PER_SM, type VisibilityUnit } from '../format/units';
 import type { LimitKind } from './personalLimits';
 
-export interface LimitSteps {
+interface LimitSteps {
   /** The values that a user can choose, ascending, in the unit that the limit's kind names. */
   values: number[];
   initialValue: number;

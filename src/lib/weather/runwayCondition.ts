@@ -15,7 +15,7 @@ export interface RunwayCodes {
   description: string;
 }
 
-export type RunwayConditionReport = ReportTime &
+type RunwayConditionReport = ReportTime &
   ({ source: 'ATIS'; runways: RunwayCodes[] } | { source: 'METAR'; states: string[] });
 
 function describeCodes(codes: number[], contaminant: string | null): string {

@@ -5,7 +5,7 @@ import type { Airport } from '../airports/airport';
 
 const OBSERVER_HEIGHT_M = 0;
 
-export interface SunTimes {
+interface SunTimes {
   /** Null when the event does not occur on that day. */
   sunriseMs: number | null;
   sunsetMs: number | null;

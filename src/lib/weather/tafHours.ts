@@ -33,7 +33,7 @@ export interface TafHour {
   changes: Forecast[];
 }
 
-export type TafStatus = 'valid' | 'expired' | 'cancelled';
+type TafStatus = 'valid' | 'expired' | 'cancelled';
 
 export function getTafStatus(taf: TafReport, nowMs: number): TafStatus {
   if (taf.cancelled) return 'cancelled';

@@ -1,6 +1,6 @@
 import type { TextRange } from '@/services/api/generated';
 
-export interface TextSegment<Range extends TextRange> {
+interface TextSegment<Range extends TextRange> {
   start: number;
   text: string;
   /** The ranges that cover this segment. */

@@ -32,7 +32,7 @@ export interface AtisSummary extends ReportTime {
 }
 
 /** `wind` is in the north that the user sees. */
-export interface WindSummary extends ReportedWind {
+interface WindSummary extends ReportedWind {
   text: string;
   spokenText: string;
 }

@@ -11,6 +11,7 @@ import type { WeatherSummary } from '@/lib/weather/weatherSummary';
 import type { TafReport } from '@/services/api/generated';
 import { LimitWarnings } from '../LimitWarnings';
 import { MissingReport } from '../MissingReport';
+import { ReportAge } from '../ReportAge';
 import { RawTaf } from './RawTaf';
 import { TafHourPanel } from './TafHourPanel';
 import { TafTimeline } from './TafTimeline';
@@ -43,10 +44,15 @@ export function TafCard({
   }
 
   const status = getTafStatus(taf, nowMs);
-  const issued =
-    taf.issuedAt && `Issued ${formatZuluTime(taf.issuedAt)} · ${formatAge(nowMs - Date.parse(taf.issuedAt))}`;
+  const issuedAge = taf.issuedAt && (
+    <ReportAge
+      time={{ reportedAtMs: Date.parse(taf.issuedAt), isOld: status === 'expired' }}
+      nowMs={nowMs}
+      prefix={`Issued ${formatZuluTime(taf.issuedAt)}`}
+    />
+  );
   return (
-    <Card role="region" aria-label="TAF" title="TAF" accessory={issued && <Text variant="caption">{issued}</Text>}>
+    <Card role="region" aria-label="TAF" title="TAF" accessory={issuedAge}>
       {status === 'cancelled' && (
         <MissingReport title="Cancelled" explanation="This forecast was withdrawn." color="warning" />
       )}
