@@ -62,9 +62,10 @@ export async function setLargeText(page: Page): Promise<void> {
   await page.addInitScript(() => {
     const { insertRule } = CSSStyleSheet.prototype;
     CSSStyleSheet.prototype.insertRule = function (rule, index) {
+      // Browsers also ignore `maxFontSizeMultiplier`, which holds the countdown's 38 pt to 120%.
       const scaledRule = rule.replace(
         /(font-size|line-height):([\d.]+)px/g,
-        (_, property, size) => `${property}:${size * 2}px`,
+        (_, property, size) => `${property}:${size * (size >= 38 ? 1.2 : 2)}px`,
       );
       return insertRule.call(this, scaledRule, index);
     };

@@ -47,6 +47,7 @@ describe.each(Object.entries(PALETTES))('the %s palette', (_, colors) => {
   it.each([
     ['onAccent', 'accent'],
     ['onGate', 'gate'],
+    ['foreground', 'raised'],
   ])('has readable %s text on %s', (name, surface) => {
     expect(getContrast(colors[name], parseChannels(colors[surface]))).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });

@@ -70,7 +70,7 @@ const useStyles = createThemedStyles((colors) =>
       paddingHorizontal: SPACING.sm,
       borderRadius: RADIUS.button - SEGMENT_INSET,
     },
-    selectedSegment: { backgroundColor: colors.card, boxShadow: `0 1px 3px ${getTint(colors.onGate, 0.18)}` },
+    selectedSegment: { backgroundColor: colors.raised, boxShadow: `0 1px 3px ${getTint(colors.onGate, 0.18)}` },
     label: { fontFamily: FONTS.bold, textAlign: 'center' },
   }),
 );
