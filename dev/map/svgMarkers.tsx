@@ -55,9 +55,16 @@ export const SvgLabel = memo(function SvgLabel(props: Placed<LabelMarker, string
   const { x, y } = getViewPoint(props.viewport, props);
   return (
     <View style={[styles.label, { left: x - LABEL_BOX.width / 2, top: y - LABEL_BOX.height }]}>
-      <Touchable aria-label={props.accessibilityLabel} onPress={() => props.onPress?.(props.code)}>
-        <LabelView {...props} />
-      </Touchable>
+      <View>
+        <View aria-hidden>
+          <LabelView {...props} />
+        </View>
+        <Touchable
+          aria-label={props.accessibilityLabel}
+          style={StyleSheet.absoluteFill}
+          onPress={() => props.onPress?.(props.code)}
+        />
+      </View>
     </View>
   );
 });

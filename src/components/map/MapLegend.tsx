@@ -1,11 +1,12 @@
+import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { Image, Linking, StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/ui/Divider';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { useUnits } from '@/hooks/useUnits';
 import { formatAltitude, METERS_PER_FT, type AltitudeUnit } from '@/lib/format/units';
 import { ALTITUDE_BANDS, BAND_FLOOR_FT, type AltitudeBand } from '@/lib/map/altitudeBands';
@@ -13,7 +14,7 @@ import { MARKER_IMAGE_SIZE_PT, type AircraftSymbol } from '@/lib/map/markers';
 import type { TrafficSourceInfo } from '@/services/api/generated/types.gen';
 import { MARKER_IMAGES } from '@/services/map/markerImages';
 import { MAP_COLORS, MAP_CONTROL_SHADOW } from '@/theme/mapColors';
-import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/theme/metrics';
+import { RADIUS, SPACING } from '@/theme/metrics';
 import { createThemedStyles, usePaletteName } from '@/theme/themeContext';
 
 const MAX_SCALE_FONT_MULTIPLIER = 1.2;
@@ -44,7 +45,7 @@ function listSymbolMeanings(unit: AltitudeUnit): [AircraftSymbol, string][] {
   ];
 }
 
-/** The altitude scale, which opens the full key. */
+/** The altitude scale, and a button that opens the full key. */
 export function MapLegend({ source }: { source: TrafficSourceInfo | null }): ReactElement {
   const styles = useStyles();
   const paletteName = usePaletteName();
@@ -54,16 +55,19 @@ export function MapLegend({ source }: { source: TrafficSourceInfo | null }): Rea
 
   return (
     <>
-      <Touchable aria-label="Map legend" style={styles.scale} onPress={() => setIsOpen(true)}>
-        {ALTITUDE_BANDS.map((band) => (
-          <View key={band} style={styles.band}>
-            <View style={[styles.swatch, { backgroundColor: MAP_COLORS[paletteName].altitude[band] }]} />
-            <Text variant="caption" maxFontSizeMultiplier={MAX_SCALE_FONT_MULTIPLIER}>
-              {scaleLabels[band]}
-            </Text>
-          </View>
-        ))}
-      </Touchable>
+      <View style={styles.legend}>
+        <View aria-hidden style={styles.scale}>
+          {ALTITUDE_BANDS.map((band) => (
+            <View key={band} style={styles.band}>
+              <View style={[styles.swatch, { backgroundColor: MAP_COLORS[paletteName].altitude[band] }]} />
+              <Text variant="caption" maxFontSizeMultiplier={MAX_SCALE_FONT_MULTIPLIER}>
+                {scaleLabels[band]}
+              </Text>
+            </View>
+          ))}
+        </View>
+        <IconButton icon={Info} label="Map legend" variant="plain" color="secondary" onPress={() => setIsOpen(true)} />
+      </View>
       <Sheet title="Map legend" isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <View>
           {listSymbolMeanings(altUnit).map(([symbol, meaning]) => (
@@ -97,20 +101,19 @@ export function MapLegend({ source }: { source: TrafficSourceInfo | null }): Rea
 
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
-    scale: {
-      minHeight: MIN_TARGET_SIZE,
+    legend: {
       flexShrink: 1,
       flexDirection: 'row',
       alignItems: 'center',
-      gap: 3,
-      paddingHorizontal: SPACING.md,
+      paddingLeft: SPACING.md,
       borderRadius: RADIUS.button,
       borderWidth: 1,
       borderColor: colors.border,
       backgroundColor: colors.card,
       boxShadow: MAP_CONTROL_SHADOW,
     },
-    band: { minWidth: 30, gap: 3, paddingTop: SPACING.xs },
+    scale: { flexShrink: 1, flexDirection: 'row', gap: 3, overflow: 'hidden' },
+    band: { minWidth: 27, gap: 3, paddingTop: SPACING.xs },
     swatch: { height: 4, borderRadius: RADIUS.pill },
     meaning: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
     symbol: {
