@@ -1,8 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedReaction, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { getTint } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { useColors } from '@/theme/themeContext';
@@ -20,8 +21,20 @@ interface SwipeToDeleteProps {
   children: ReactNode;
 }
 
-function DeleteBackdrop({ label, offsetX }: { label: string; offsetX: SharedValue<number> }): ReactElement {
+interface DeleteBackdropProps {
+  label: string;
+  offsetX: SharedValue<number>;
+  onDisplacedChange: (isDisplaced: boolean) => void;
+}
+
+function DeleteBackdrop({ label, offsetX, onDisplacedChange }: DeleteBackdropProps): ReactElement {
   const colors = useColors();
+  useAnimatedReaction(
+    () => offsetX.get() < -1,
+    (isDisplaced, wasDisplaced) => {
+      if (isDisplaced !== (wasDisplaced ?? false)) scheduleOnRN(onDisplacedChange, isDisplaced);
+    },
+  );
   const fadeStyle = useAnimatedStyle(() => ({ opacity: Math.min(1, -offsetX.get() / DELETE_THRESHOLD) }));
   return (
     <Animated.View aria-hidden style={[styles.backdrop, { backgroundColor: getTint(colors.urgent) }, fadeStyle]}>
@@ -34,16 +47,23 @@ function DeleteBackdrop({ label, offsetX }: { label: string; offsetX: SharedValu
 }
 
 export function SwipeToDelete({ label, onDelete, children }: SwipeToDeleteProps): ReactElement {
+  // Covers a displaced row: with a mouse or trackpad, the release of a swipe would also count as a click on it.
+  const [isDisplaced, setIsDisplaced] = useState(false);
   return (
     <Swipeable
       rightThreshold={DELETE_THRESHOLD}
       overshootRight={false}
       animationOptions={SPRING_OPTIONS}
       containerStyle={styles.container}
-      renderRightActions={(_progress, offsetX) => <DeleteBackdrop label={label} offsetX={offsetX} />}
+      renderRightActions={(_progress, offsetX) => (
+        <DeleteBackdrop label={label} offsetX={offsetX} onDisplacedChange={setIsDisplaced} />
+      )}
       onSwipeableOpen={() => onDelete()}
     >
-      {children}
+      <View>
+        {children}
+        {isDisplaced && <View style={StyleSheet.absoluteFill} />}
+      </View>
     </Swipeable>
   );
 }
