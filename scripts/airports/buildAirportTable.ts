@@ -1,5 +1,5 @@
 import findTimeZone from '@photostructure/tz-lookup';
-import { groupBy, round, sortBy, sumBy, uniqBy } from 'es-toolkit';
+import { groupBy, isEqual, round, sortBy, sumBy, uniqBy } from 'es-toolkit';
 
 import type { AirportRow, RegionRow, RunwayRow } from '../../src/lib/airports/airportRow';
 import type { Coordinates } from '../../src/lib/geo/greatCircle';
@@ -12,6 +12,8 @@ import { AIRPORT_OVERRIDES, SERVED_CITIES } from './overrides';
 import type { AirportRecord, RunwayRecord, SourceTables } from './readSourceTables';
 
 const SIZE_INDEX_BY_TYPE: Record<string, 0 | 1 | 2> = { large_airport: 0, medium_airport: 1, small_airport: 2 };
+/** ISO 3166-2 codes of the countries in which a city is usually named with its state. */
+const STATE_CODE_PATTERN = /^(?:US|CA|AU)-([A-Z]{2,3})$/;
 const POSITION_DECIMALS = 4;
 /** A fixed date keeps the output reproducible. */
 const VARIATION_TIME_MS = Date.UTC(MODEL_EPOCH_YEAR, 0);
@@ -79,11 +81,13 @@ export function buildAirportTable(source: SourceTables): AirportTable {
   const airports = uniqBy(rankAirports(candidates), ({ icao }) => icao);
 
   const regions: RegionRow[] = [];
-  function registerRegion(countryCode: string, timeZone: string): number {
-    const index = regions.findIndex(([code, , zone]) => code === countryCode && zone === timeZone);
-    if (index >= 0) return index;
-    regions.push([countryCode, countryByCode.get(countryCode) ?? countryCode, timeZone]);
-    return regions.length - 1;
+  function registerRegion(record: AirportRecord, { lat, lon }: Coordinates): number {
+    const { iso_country: countryCode, iso_region: subdivisionCode } = record;
+    const region: RegionRow = [countryCode, countryByCode.get(countryCode) ?? countryCode, findTimeZone(lat, lon)];
+    const stateCode = STATE_CODE_PATTERN.exec(subdivisionCode)?.[1];
+    if (stateCode) region.push(stateCode);
+    const index = regions.findIndex((knownRegion) => isEqual(knownRegion, region));
+    return index >= 0 ? index : regions.push(region) - 1;
   }
 
   const rows = airports.map(({ icao, sizeIndex, position, runways, record }): AirportRow => [
@@ -91,7 +95,7 @@ export function buildAirportTable(source: SourceTables): AirportTable {
     record.iata_code || null,
     shortenAirportName(record.name),
     SERVED_CITIES[icao] ?? shortenCityName(record.municipality),
-    registerRegion(record.iso_country, findTimeZone(position.lat, position.lon)),
+    registerRegion(record, position),
     sizeIndex,
     position.lat,
     position.lon,

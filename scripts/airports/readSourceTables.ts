@@ -21,6 +21,7 @@ const airportRecordSchema = z.object({
   longitude_deg: z.coerce.number(),
   elevation_ft: optionalNumber,
   iso_country: z.string(),
+  iso_region: z.string(),
   municipality: z.string(),
   scheduled_service: z.string(),
   icao_code: z.string(),

@@ -7,10 +7,9 @@ export const NEARBY_RADIUS_NM = 250;
 const MAX_NEARBY_COUNT = 8;
 
 type NearbyState =
-  | { status: 'loading' | 'undetermined' | 'denied' | 'unavailable' }
-  | { status: 'granted'; airports: NearbyAirport[] };
+  { status: 'loading' | 'undetermined' | 'denied' | 'unavailable' } | { status: 'granted'; airports: NearbyAirport[] };
 
-interface NearbyAirports {
+export interface NearbyAirportSearch {
   nearby: NearbyState;
   /** Asks for the permission where the system still allows a prompt, and searches again. */
   locate: () => Promise<void>;
@@ -25,7 +24,7 @@ async function loadNearbyState(location: LocationService): Promise<NearbyState> 
 }
 
 /** Never prompts by itself. The position stays on the device. */
-export function useNearbyAirports(): NearbyAirports {
+export function useNearbyAirports(): NearbyAirportSearch {
   const { location } = useServices();
   const { data, isFetching, refetch } = useQuery({
     queryKey: ['nearbyAirports'],

@@ -35,6 +35,14 @@ describe('AirportSearchScreen', () => {
     expect(await screen.findByRole('button', { name: /^EHAM.*pinned$/ })).toBeOnTheScreen();
   });
 
+  it('names the state of an American city', async () => {
+    await renderSearch();
+
+    await enterQuery('KPRX');
+
+    expect(await screen.findByText('Paris, TX, United States')).toBeOnTheScreen();
+  });
+
   it('says when nothing matches', async () => {
     await renderSearch();
 

@@ -1,6 +1,7 @@
 import { minBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Text } from '@/components/ui/Text';
 import { AtisLetterTile } from '@/components/weather/AtisLetterTile';
 import { AtisSourceBadge } from '@/components/weather/AtisSourceBadge';
@@ -13,6 +14,9 @@ import { useLimitAssessment } from '@/hooks/useLimitAssessment';
 import type { WeatherSummary } from '@/lib/weather/weatherSummary';
 import { SPACING } from '@/theme/metrics';
 import { AirportCardHeading } from './AirportCardHeading';
+
+/** In a narrower window the source and age take a line of their own. */
+const MIN_TWO_COLUMN_WIDTH = 360;
 
 interface SummaryProps {
   summary: WeatherSummary;
@@ -41,10 +45,11 @@ function CurrentConditions({ summary: { wind, metar, nowMs } }: SummaryProps): R
 
 /** One age stands for both ATIS letters, so it is the older one. Without an ATIS it is the age of the METAR. */
 function ReportSource({ summary: { atis, metar, nowMs } }: SummaryProps): ReactElement | null {
+  const style = useSafeAreaFrame().width < MIN_TWO_COLUMN_WIDTH ? styles.sourceLine : styles.sourceColumn;
   const oldestAtis = minBy(atis, ({ reportedAtMs }) => reportedAtMs);
   if (oldestAtis) {
     return (
-      <View style={styles.source}>
+      <View style={style}>
         <AtisSourceBadge source={oldestAtis.report.source} />
         <ReportAge time={oldestAtis} nowMs={nowMs} />
       </View>
@@ -52,7 +57,7 @@ function ReportSource({ summary: { atis, metar, nowMs } }: SummaryProps): ReactE
   }
   if (metar === null || metar.isOld) return null;
   return (
-    <View style={styles.source}>
+    <View style={style}>
       <Text variant="caption">METAR</Text>
       <ReportAge time={metar} nowMs={nowMs} />
     </View>
@@ -98,5 +103,6 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
   },
   conditions: { flexGrow: 1, flexShrink: 1, flexBasis: 120, minWidth: '55%' },
-  source: { marginLeft: 'auto', maxWidth: '100%', alignItems: 'flex-end', gap: 3 },
+  sourceLine: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  sourceColumn: { marginLeft: 'auto', maxWidth: '100%', alignItems: 'flex-end', gap: 3 },
 });

@@ -26,27 +26,30 @@ export function AirportResultRow({ airport, distanceNm, onPress }: AirportResult
   const isPinned = useIsPinned(airport.icao);
   const ActionIcon = useIsPinLimitReached() ? ChevronRight : Plus;
   const distance = distanceNm === undefined ? null : formatDistance(distanceNm);
-  const description = compact([distance, compact([airport.city, airport.country]).join(', ')]).join(' · ');
+  const locality = compact([airport.city, airport.stateCode, airport.country]).join(', ');
+  const description = compact([distance, locality, isPinned && 'pinned']).join(' · ');
 
   return (
     <Touchable
-      aria-label={compact([airport.icao, airport.name, description, isPinned && 'pinned']).join(', ')}
+      aria-label={`${airport.icao}, ${airport.name}, ${description}`}
       style={styles.row}
       onPress={() => onPress(airport)}
     >
-      <View style={styles.codes}>
-        <Text variant="strong" maxFontSizeMultiplier={1.4}>
-          {airport.icao}
-        </Text>
-        {airport.iata !== null && (
-          <Text variant="label" maxFontSizeMultiplier={1.4}>
-            {airport.iata}
+      <View style={styles.body}>
+        <View style={styles.codes}>
+          <Text variant="strong" maxFontSizeMultiplier={1.4}>
+            {airport.icao}
           </Text>
-        )}
-      </View>
-      <View style={styles.names}>
-        <Text variant="strong">{airport.name}</Text>
-        <Text variant="support">{description}</Text>
+          {airport.iata !== null && (
+            <Text variant="label" maxFontSizeMultiplier={1.4}>
+              {airport.iata}
+            </Text>
+          )}
+        </View>
+        <View style={styles.names}>
+          <Text variant="strong">{airport.name}</Text>
+          <Text variant="support">{description}</Text>
+        </View>
       </View>
       {isPinned ? <Check size={20} color={colors.good} /> : <ActionIcon size={20} color={colors.accent} />}
     </Touchable>
@@ -56,6 +59,14 @@ export function AirportResultRow({ airport, distanceNm, onPress }: AirportResult
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 2 },
+    body: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: SPACING.md,
+      rowGap: SPACING.xs,
+    },
     codes: {
       minWidth: CODE_TILE_SIZE.width,
       minHeight: CODE_TILE_SIZE.height,
@@ -65,6 +76,6 @@ const useStyles = createThemedStyles((colors) =>
       borderRadius: RADIUS.tile,
       backgroundColor: colors.muted,
     },
-    names: { flex: 1, gap: 1 },
+    names: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 1 },
   }),
 );

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useNearbyAirports } from '@/hooks/useNearbyAirports';
 import type { Airport } from '@/lib/airports/airport';
 import { MIN_QUERY_LENGTH, searchAirports } from '@/lib/airports/searchAirports';
 import { AirportResultRow } from './AirportResultRow';
@@ -15,15 +16,14 @@ interface AirportSearchResultsProps {
   onSelect: (airport: Airport) => void;
 }
 
-export const AirportSearchResults = memo(function AirportSearchResults({
-  query,
-  onSelect,
-}: AirportSearchResultsProps): ReactElement {
-  if (query.length < MIN_QUERY_LENGTH) {
-    return (
-      <>
-        <SectionLabel>Nearby</SectionLabel>
-        <NearbyAirports onSelect={onSelect} />
+function Suggestions({ onSelect }: Pick<AirportSearchResultsProps, 'onSelect'>): ReactElement {
+  const { nearby, locate } = useNearbyAirports();
+  const hasRows = nearby.status === 'loading' || (nearby.status === 'granted' && nearby.airports.length > 0);
+  return (
+    <>
+      <SectionLabel>Nearby</SectionLabel>
+      <NearbyAirports nearby={nearby} locate={locate} onSelect={onSelect} />
+      {!hasRows && (
         <View style={styles.aboveKeyboard}>
           <EmptyState
             icon={Search}
@@ -31,9 +31,16 @@ export const AirportSearchResults = memo(function AirportSearchResults({
             message={`Type at least ${MIN_QUERY_LENGTH} letters of a code, name or city. Search works offline.`}
           />
         </View>
-      </>
-    );
-  }
+      )}
+    </>
+  );
+}
+
+export const AirportSearchResults = memo(function AirportSearchResults({
+  query,
+  onSelect,
+}: AirportSearchResultsProps): ReactElement {
+  if (query.length < MIN_QUERY_LENGTH) return <Suggestions onSelect={onSelect} />;
 
   const airports = searchAirports(query);
   if (airports.length === 0) {

@@ -7,7 +7,7 @@ import { Banner } from '@/components/ui/Banner';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { NEARBY_RADIUS_NM, useNearbyAirports } from '@/hooks/useNearbyAirports';
+import { NEARBY_RADIUS_NM, type NearbyAirportSearch } from '@/hooks/useNearbyAirports';
 import type { Airport } from '@/lib/airports/airport';
 import { formatDistance } from '@/lib/format/units';
 import { RADIUS, SPACING } from '@/theme/metrics';
@@ -33,9 +33,11 @@ function NearbySkeleton(): ReactElement {
   );
 }
 
-export function NearbyAirports({ onSelect }: { onSelect: (airport: Airport) => void }): ReactElement {
-  const { nearby, locate } = useNearbyAirports();
+interface NearbyAirportsProps extends NearbyAirportSearch {
+  onSelect: (airport: Airport) => void;
+}
 
+export function NearbyAirports({ nearby, locate, onSelect }: NearbyAirportsProps): ReactElement {
   switch (nearby.status) {
     case 'loading':
       return <NearbySkeleton />;
@@ -45,7 +47,7 @@ export function NearbyAirports({ onSelect }: { onSelect: (airport: Airport) => v
           <ListRow
             icon={LocateFixed}
             title="Show nearby airports"
-            description="They are worked out on this device."
+            description="This search uses your location on this device only."
             onPress={locate}
           />
         </RowGroup>
@@ -61,12 +63,20 @@ export function NearbyAirports({ onSelect }: { onSelect: (airport: Airport) => v
       );
     case 'unavailable':
       return (
-        <Banner icon={LocateOff} message="Your location is not available." action={{ label: 'Retry', onPress: locate }} />
+        <Banner
+          icon={LocateOff}
+          message="Your location is not available."
+          action={{ label: 'Retry', onPress: locate }}
+        />
       );
     case 'granted':
       if (nearby.airports.length === 0) {
         return (
-          <Banner icon={LocateFixed} color="secondary" message={`No airport within ${formatDistance(NEARBY_RADIUS_NM)}.`} />
+          <Banner
+            icon={LocateFixed}
+            color="secondary"
+            message={`No airport within ${formatDistance(NEARBY_RADIUS_NM)}.`}
+          />
         );
       }
       return (

@@ -21,6 +21,8 @@ export const airportSchema = z.object({
   /** Short display name, such as "John F. Kennedy Intl". */
   name: z.string(),
   city: z.string().nullable(),
+  /** Set in the United States, Canada and Australia, such as "TX". */
+  stateCode: z.string().optional(),
   country: z.string(),
   size: z.enum(['large', 'medium', 'small']),
   lat: z.number(),

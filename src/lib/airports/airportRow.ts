@@ -30,4 +30,4 @@ export type AirportRow = [
 ];
 
 /** The values that many airports share. */
-export type RegionRow = [countryCode: string, country: string, timeZone: string];
+export type RegionRow = [countryCode: string, country: string, timeZone: string, stateCode?: string];

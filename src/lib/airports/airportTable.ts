@@ -52,9 +52,22 @@ function decodeAirport(line: string): Airport {
   ) as AirportRow;
   const region = getRegions()[regionIndex];
   if (region === undefined) throw new RangeError(`regionIndex ${regionIndex} of ${icao} is not in the airport table`);
-  const [, country, timeZone] = region;
+  const [, country, timeZone, stateCode] = region;
   const runways = runwayRows.map((row) => decodeRunway(row, { lat, lon }));
-  return { icao, iata, name, city, country, size: AIRPORT_SIZES[sizeIndex], lat, lon, elevationFt, timeZone, runways };
+  return {
+    icao,
+    iata,
+    name,
+    city,
+    stateCode,
+    country,
+    size: AIRPORT_SIZES[sizeIndex],
+    lat,
+    lon,
+    elevationFt,
+    timeZone,
+    runways,
+  };
 }
 
 /** Decodes only the requested row, and returns the same object for the same airport. `icao` is case-insensitive. */
