@@ -3,8 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
-import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
-import { Touchable } from '@/components/ui/Touchable';
+import { SwipeRowTouchable, SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { useAirportWeather } from '@/hooks/useAirportWeather';
 import { useWeatherSummary } from '@/hooks/useWeatherSummary';
 import type { Airport } from '@/lib/airports/airport';
@@ -43,7 +42,7 @@ export const AirportCard = memo(function AirportCard({ airport, isSelected, onOp
   return (
     <SwipeToDelete label="Remove" onDelete={() => unpinAirport(airport)}>
       <Card style={[styles.card, isSelected && styles.selectedCard]}>
-        <Touchable
+        <SwipeRowTouchable
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           style={styles.content}
           onAccessibilityAction={performAction}
@@ -57,7 +56,7 @@ export const AirportCard = memo(function AirportCard({ airport, isSelected, onOp
           ) : (
             <AirportCardPlaceholder airport={airport} failure={failure} />
           )}
-        </Touchable>
+        </SwipeRowTouchable>
         {failure === 'refused' && (
           <View style={styles.failure}>
             <Banner

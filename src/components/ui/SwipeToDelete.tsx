@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedReaction, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -8,10 +8,13 @@ import { getTint } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { useColors } from '@/theme/themeContext';
 import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
 
 /** A shorter swipe springs back. */
 const DELETE_THRESHOLD = 96;
 const SPRING_OPTIONS = { mass: 1, damping: 50, stiffness: 600, energyThreshold: 1e-4 };
+
+const IsDisplacedContext = createContext(false);
 
 interface SwipeToDeleteProps {
   /** Shown behind the row, such as "Remove". */
@@ -47,7 +50,6 @@ function DeleteBackdrop({ label, offsetX, onDisplacedChange }: DeleteBackdropPro
 }
 
 export function SwipeToDelete({ label, onDelete, children }: SwipeToDeleteProps): ReactElement {
-  // Covers a displaced row: with a mouse or trackpad, the release of a swipe would also count as a click on it.
   const [isDisplaced, setIsDisplaced] = useState(false);
   return (
     <Swipeable
@@ -60,12 +62,15 @@ export function SwipeToDelete({ label, onDelete, children }: SwipeToDeleteProps)
       )}
       onSwipeableOpen={() => onDelete()}
     >
-      <View>
-        {children}
-        {isDisplaced && <View style={StyleSheet.absoluteFill} />}
-      </View>
+      <IsDisplacedContext value={isDisplaced}>{children}</IsDisplacedContext>
     </Swipeable>
   );
+}
+
+/** The button of a `SwipeToDelete` row. With a mouse, the release of a swipe would press a plain `Touchable`. */
+export function SwipeRowTouchable({ onPress, ...props }: TouchableProps): ReactElement {
+  const isDisplaced = useContext(IsDisplacedContext);
+  return <Touchable onPress={isDisplaced ? undefined : onPress} {...props} />;
 }
 
 const styles = StyleSheet.create({
