@@ -6,6 +6,7 @@ import { canAtisNameRunways, getAtisTime, getMetarTime, type ReportTime } from '
 
 /** The braking action of each runway condition code, indexed by the code. */
 const BRAKING_ACTIONS = ['less than poor', 'poor', 'medium to poor', 'medium', 'good to medium', 'good'];
+const DRY_CODE = 6;
 
 export interface RunwayCodes {
   runway: string;
@@ -19,10 +20,11 @@ type RunwayConditionReport = ReportTime &
   ({ source: 'ATIS'; runways: RunwayCodes[] } | { source: 'METAR'; states: string[] });
 
 function describeCodes(codes: number[], contaminant: string | null): string {
-  const brakingAction = BRAKING_ACTIONS[Math.min(...codes)];
-  const description = brakingAction
-    ? [contaminant, `braking ${brakingAction}`].filter(Boolean).join(' · ')
-    : (contaminant ?? 'dry');
+  const lowestCode = Math.min(...codes);
+  if (lowestCode === DRY_CODE) return capitalize(contaminant ?? 'dry');
+  const description = [contaminant, `braking ${BRAKING_ACTIONS[lowestCode] ?? 'not known'}`]
+    .filter(Boolean)
+    .join(' · ');
   return capitalize(description);
 }
 

@@ -9,15 +9,15 @@ function buildRunwayWind(overrides: Partial<RunwayWind>): RunwayWind {
 
 describe('formatWind', () => {
   it.each([
-    [buildWind(283.9, 12, { reference: 'magnetic' }), '284°M 12 kt'],
-    [buildWind(80, 3), '080°T 3 kt'],
-    [buildWind(0.4, 5), '360°T 5 kt'],
-    [buildWind(359.6, 5), '360°T 5 kt'],
-    [buildWind(210, 18, { gustKt: 28 }), '210°T 18 G28 kt'],
-    [buildWind(210, 99, { isLowerBound: true }), '210°T 99+ kt'],
-    [buildVariableWind(3), 'Variable 3 kt'],
-    [CALM_WIND, 'Calm'],
-  ])('formats case %# as its display text', (wind, expected) => {
+    ['284°M 12 kt', buildWind(283.9, 12, { reference: 'magnetic' })],
+    ['080°T 3 kt', buildWind(80, 3)],
+    ['360°T 5 kt', buildWind(0.4, 5)],
+    ['360°T 5 kt', buildWind(359.6, 5)],
+    ['210°T 18 G28 kt', buildWind(210, 18, { gustKt: 28 })],
+    ['210°T 99+ kt', buildWind(210, 99, { isLowerBound: true })],
+    ['Variable 3 kt', buildVariableWind(3)],
+    ['Calm', CALM_WIND],
+  ])('formats "%s"', (expected, wind) => {
     expect(formatWind(wind, 'kt')).toBe(expected);
   });
 
@@ -28,10 +28,10 @@ describe('formatWind', () => {
 
 describe('formatSpokenWind', () => {
   it.each([
-    [buildWind(280, 12, { reference: 'magnetic' }), '280 degrees magnetic, 12 knots'],
-    [buildWind(210, 18, { gustKt: 28 }), '210 degrees true, 18 knots, gusting 28'],
-    [buildVariableWind(3), 'Variable, 3 knots'],
-  ])('spells out case %#', (wind, expected) => {
+    ['280 degrees magnetic, 12 knots', buildWind(280, 12, { reference: 'magnetic' })],
+    ['210 degrees true, 18 knots, gusting 28', buildWind(210, 18, { gustKt: 28 })],
+    ['Variable, 3 knots', buildVariableWind(3)],
+  ])('spells out "%s"', (expected, wind) => {
     expect(formatSpokenWind(wind, 'kt')).toBe(expected);
   });
 });
