@@ -2,8 +2,8 @@ import type { AtisReport, MetarReport } from '@/services/api/generated';
 
 import { MINUTE_MS } from '../format/time';
 
-const METAR_MAX_AGE_MS = 90 * MINUTE_MS;
-const ATIS_MAX_AGE_MS = 60 * MINUTE_MS;
+export const METAR_MAX_AGE_MS = 90 * MINUTE_MS;
+export const ATIS_MAX_AGE_MS = 60 * MINUTE_MS;
 const ATIS_RUNWAYS_MAX_AGE_MS = 120 * MINUTE_MS;
 
 export interface ReportTime {
