@@ -3,8 +3,40 @@ import packageManifest from './package.json';
 
 const APPLICATION_ID = 'app.rampside';
 const SPLASH_IMAGE = './assets/icons/mark.png';
+/** The shortest period that Android allows. */
+const WIDGET_UPDATE_PERIOD_MS = 30 * 60_000;
 
 assertReleaseEnvironment();
+
+const airportWidget = {
+  name: 'AirportWidget',
+  displayName: 'Airport weather',
+  description: 'ATIS letter, wind and flight category at your pinned airports.',
+  ios: {
+    supportedFamilies: ['accessoryRectangular', 'accessoryCircular', 'accessoryInline', 'systemSmall', 'systemMedium'],
+    initialLayout: './src/widgets/iosAirportWidget.ts',
+    configuration: {
+      title: 'Airport weather',
+      parameters: {
+        // The app adds the pinned airports to these values.
+        airport: {
+          title: 'Airport',
+          type: 'enum',
+          dynamic: true,
+          values: [{ name: 'Automatic', value: 'Automatic' }],
+          default: 'Automatic',
+        },
+      },
+    },
+  },
+  android: {
+    minWidth: 110,
+    minHeight: 80,
+    targetCellWidth: 4,
+    targetCellHeight: 2,
+    initialLayout: './src/widgets/androidAirportWidget.ts',
+  },
+};
 
 const config: ExpoConfig = {
   name: 'Rampside',
@@ -60,6 +92,9 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      // Declared by react-native-notify-kit for exact alarms and Do Not Disturb, which the app does not use.
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
     ],
   },
   plugins: [
@@ -92,6 +127,21 @@ const config: ExpoConfig = {
         androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
       },
     ],
+    ['expo-notifications', { icon: './assets/icons/notification.png', color: '#5B45E0' }],
+    'expo-background-task',
+    ['react-native-notify-kit', { android: { foregroundService: { types: ['dataSync'] } } }],
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${APPLICATION_ID}.widgets`,
+        groupIdentifier: `group.${APPLICATION_ID}`,
+        enableAndroid: true,
+        enablePushNotifications: true,
+        frequentUpdates: true,
+        widgets: [airportWidget],
+      },
+    ],
+    ['./plugins/withWidgetUpdatePeriod', { resourceName: 'airport_widget_info', periodMs: WIDGET_UPDATE_PERIOD_MS }],
     ['./plugins/withAsyncStorageSize', { sizeMb: 64 }],
   ],
 };

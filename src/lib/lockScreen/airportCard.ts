@@ -7,16 +7,16 @@ export interface AirportCardProps {
   icao: string;
   name: string;
   link: string;
-  /** "R", "R / G" with a departure ATIS, or empty. */
+  /** "R", "R / G" with a departure ATIS, "R old", or empty. */
   letters: string;
-  /** "ATIS 12:55Z", "ATIS Old 11:20Z" or "No digital ATIS" */
+  /** "ATIS 12:55Z" or "No digital ATIS" */
   atisLabel: string;
   isAtisOld: boolean;
   windLabel: string;
   isWindOld: boolean;
   /** `none` without a current METAR. */
   category: FlightCategory | 'none';
-  /** "MVFR · 12:55Z" or "Old · 10:55Z" */
+  /** "MVFR · 12:55Z" or "Old · 10:55Z", with the time of the report that the wind is from. */
   reportLabel: string;
   conditionsLabel: string;
   accessibilityLabel: string;
@@ -32,4 +32,9 @@ export interface AirportWidgetProps {
   palette: CardPalette;
   /** For each pin, in order: its current card, then the cards that follow as its reports grow old. */
   timelines: AirportCardEntry[][];
+}
+
+/** Returns the card that applies at `timeMs`; before the first entry, that is the first card. */
+export function findCardAt(timeline: readonly AirportCardEntry[], timeMs: number): AirportCardProps | undefined {
+  return (timeline.findLast(({ startsAtMs }) => startsAtMs <= timeMs) ?? timeline[0])?.card;
 }
