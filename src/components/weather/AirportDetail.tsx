@@ -60,9 +60,11 @@ function KnownAirport({ airport, onBack }: { airport: Airport; onBack?: () => vo
   const summary = useWeatherSummary(airport, weather);
   const isPinned = useIsPinned(icao);
   const localTime = formatLocalTime(useNow(MINUTE_MS), timeZone);
+  // The pin button takes the room of the local time, which the field facts also give.
+  const subtitle = isPinned ? `${name} · ${localTime}\u00A0local` : name;
   return (
     <>
-      <ScreenHeader title={icao} subtitle={`${name} · ${localTime}\u00A0local`} onBack={onBack}>
+      <ScreenHeader title={icao} subtitle={subtitle} onBack={onBack}>
         {summary && <CategoryPill metar={summary.metar} />}
         {!isPinned && (
           <IconButton icon={Pin} label={`Pin ${icao}`} variant="primary" onPress={() => pinAndConfirm(airport)} />
