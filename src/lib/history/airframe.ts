@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { joinDetails } from '@/lib/map/aircraftText';
 import type { Leg } from '@/services/api/generated/types.gen';
 import { zLeg } from '@/services/api/generated/zod.gen';
 
@@ -30,4 +31,9 @@ export function summarizeLeg({ callsign, fromIcao, toIcao, onAt, lastSeenAt, sta
 
 export function getAirframeTitle({ registration, latestLeg }: Airframe): string {
   return registration ?? latestLeg?.callsign ?? 'Unknown aircraft';
+}
+
+/** "Boeing 737-800 · KLM" */
+export function getAirframeSubtitle({ type, typeName, airlineName }: Airframe): string {
+  return joinDetails([typeName ?? type, airlineName]);
 }

@@ -5,6 +5,8 @@ import { addUtcDays, formatUtcDate, listRetainedDates } from './utcDates';
 export interface MissingDates {
   /** The provider has these, and a request can add to them. */
   fetchable: string[];
+  /** The part of `fetchable` that has never been fetched whole. */
+  unloaded: string[];
   /** These fall after the airframe was added, are incomplete, and the provider no longer has them. */
   unavailable: string[];
 }
@@ -19,8 +21,10 @@ export function findMissingDates(
   const pastDays = listRetainedDates(nowMs)
     .slice(1)
     .map((date) => storedDays.find((day) => day.date === date) ?? createEmptyDay(date));
+  const fetchableDays = pastDays.filter((day) => day.date >= oldestProviderDate && !isDayFinal(day));
   return {
-    fetchable: pastDays.filter((day) => day.date >= oldestProviderDate && !isDayFinal(day)).map(({ date }) => date),
+    fetchable: fetchableDays.map(({ date }) => date),
+    unloaded: fetchableDays.filter((day) => !isDayCovered(day)).map(({ date }) => date),
     unavailable: pastDays
       .filter((day) => day.date < oldestProviderDate && day.date >= addedDate && !isDayCovered(day))
       .map(({ date }) => date),

@@ -11,6 +11,9 @@ import { findAirframe, getAirframes, updateAirframe } from './airframeStore';
 /** The stored days of each airframe that is on screen, by `icao24`. */
 export const useLegStore = create<Record<string, LegDay[]>>(() => ({}));
 
+/** On a tablet, the History tab and a stacked screen can show the same airframe. */
+const loadCounts = new Map<string, number>();
+
 registerEraseListener(() => useLegStore.setState({}, true));
 
 /** A refresh and a deletion both read a day and write it back, so they must not interleave. */
@@ -37,12 +40,16 @@ async function readLatestLeg(icao24: string): Promise<LegSummary | null> {
   return null;
 }
 
+/** Each call needs one `unloadDays`. */
 export function loadDays(icao24: string): Promise<void> {
+  loadCounts.set(icao24, (loadCounts.get(icao24) ?? 0) + 1);
   return runExclusively(async () => useLegStore.setState({ [icao24]: await readRetainedDays(icao24) }));
 }
 
-export function unloadDays(icao24: string): Promise<void> {
-  return runExclusively(async () => useLegStore.setState((state) => omit(state, [icao24]), true));
+export async function unloadDays(icao24: string): Promise<void> {
+  const loadCount = (loadCounts.get(icao24) ?? 1) - 1;
+  loadCounts.set(icao24, loadCount);
+  if (loadCount === 0) await runExclusively(async () => useLegStore.setState((state) => omit(state, [icao24]), true));
 }
 
 /** Resolves with the airframe's days after any write that is in progress, from memory when they are loaded. */

@@ -79,9 +79,10 @@ async function runRequests(requests: (() => Promise<void>)[]): Promise<void> {
 
 /**
  * Purges expired days, then refreshes the airframes that are due within `REFRESH_REQUEST_BUDGET`.
+ * `idleIntervalMs` overrides the time after which an airframe that is not in flight is due.
  * Resolves with false when the server could not be reached or was out of budget.
  */
-export async function refreshHistory(api: ApiClient): Promise<boolean> {
+export async function refreshHistory(api: ApiClient, idleIntervalMs?: number): Promise<boolean> {
   if (getAirframes().length === 0) return true;
   try {
     // This response corrects the clock, so a wrong date on the phone cannot purge valid days.
@@ -89,7 +90,7 @@ export async function refreshHistory(api: ApiClient): Promise<boolean> {
     await purgeExpiredDays();
 
     const nowMs = getNowMs();
-    const airframes = listDueAirframes(getAirframes(), nowMs);
+    const airframes = listDueAirframes(getAirframes(), nowMs, idleIntervalMs);
     const recentRequests = airframes.map((airframe) => () => refreshRecentLegs(api, airframe.icao24));
     const gapRequests = airframes.flatMap((airframe) =>
       listGapDates(airframe, historyDays, nowMs).map((date) => () => refreshDate(api, airframe.icao24, date)),
