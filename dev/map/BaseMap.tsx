@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp, compact } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { Circle, G, Path, Text } from 'react-native-svg';
 
@@ -47,7 +47,7 @@ function AirportSymbol({ airport, viewport }: { airport: Airport; viewport: MapV
       )}
       {viewport.zoom < MIN_DESIGNATOR_ZOOM ? (
         <Text {...textProps} x={x} y={y + (hasRunways ? 12 + 2 ** (viewport.zoom - 6) : 15)} opacity={0.85}>
-          {airport.city ?? airport.icao}
+          {compact([airport.city, airport.iata ?? airport.icao]).join(' ')}
         </Text>
       ) : (
         airport.runways

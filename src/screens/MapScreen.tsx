@@ -41,7 +41,11 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactElement {
     [camera.currentCamera, layout.size, layout.padding],
   );
 
-  const { traffic, followed, knownAircraft, areaOutline } = useViewportTraffic(viewport, isVisible);
+  const { traffic, followed, knownAircraft, areaOutline } = useViewportTraffic(
+    camera.currentCamera.center,
+    viewport,
+    isVisible,
+  );
   const selected = useSelectedAircraft(selection, knownAircraft, isVisible);
   const airports = useMemo(
     () =>

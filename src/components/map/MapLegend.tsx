@@ -113,7 +113,7 @@ const useStyles = createThemedStyles((colors) =>
       boxShadow: MAP_CONTROL_SHADOW,
     },
     scale: { flexShrink: 1, flexDirection: 'row', gap: 3, overflow: 'hidden' },
-    band: { minWidth: 27, gap: 3, paddingTop: SPACING.xs },
+    band: { minWidth: 31, gap: 3, paddingTop: SPACING.xs },
     swatch: { height: 4, borderRadius: RADIUS.pill },
     meaning: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
     symbol: {

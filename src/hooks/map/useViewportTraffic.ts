@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { useFollowedPositions } from '@/hooks/follows/useFollowedPositions';
+import type { Coordinates } from '@/lib/geo/greatCircle';
 import { getViewportRadiusNm, type MapViewport } from '@/lib/map/camera';
 import { buildAreaOutline, type MapLine } from '@/lib/map/lines';
 import type { MapAircraft } from '@/lib/map/mapAircraft';
@@ -22,9 +23,9 @@ interface ViewportTraffic {
 /** Below this ratio of viewport to area, only slivers of the outline would show, in the corners. */
 const MIN_OUTLINE_RATIO = 1.25;
 
-export function useViewportTraffic(viewport: MapViewport, isVisible: boolean): ViewportTraffic {
+export function useViewportTraffic(center: Coordinates, viewport: MapViewport, isVisible: boolean): ViewportTraffic {
   const radiusSettingNm = useSettingsStore((settings) => settings.mapRadiusNm);
-  const area = useMemo(() => getTrafficArea(viewport, radiusSettingNm), [viewport, radiusSettingNm]);
+  const area = useMemo(() => getTrafficArea(center, viewport, radiusSettingNm), [center, viewport, radiusSettingNm]);
   const traffic = useTraffic(area, isVisible);
   const followedPositions = useFollowedPositions();
 

@@ -1,4 +1,5 @@
 import { normalizeSignedDeg } from '@/lib/geo/angles';
+import { getDistanceNm, type Coordinates } from '@/lib/geo/greatCircle';
 
 import { getViewportRadiusNm, type MapViewport } from './camera';
 
@@ -21,12 +22,16 @@ function roundToCenterStep(angleDeg: number): number {
   return Math.round(angleDeg / CENTER_STEP_DEG) * CENTER_STEP_DEG + 0;
 }
 
-/** Returns the circle that covers the viewport, up to `radiusSettingNm` from its centre. */
-export function getTrafficArea(viewport: MapViewport, radiusSettingNm: number): TrafficArea {
-  const viewportRadiusNm = Math.ceil(getViewportRadiusNm(viewport) / RADIUS_STEP_NM) * RADIUS_STEP_NM;
+/**
+ * Returns the circle around `center` that covers the viewport, up to `radiusSettingNm`. `center` is the camera's, which
+ * differs from the viewport's while a panel covers part of the map.
+ */
+export function getTrafficArea(center: Coordinates, viewport: MapViewport, radiusSettingNm: number): TrafficArea {
+  const coveringRadiusNm = getViewportRadiusNm(viewport) + getDistanceNm(center, viewport.center);
+  const steppedRadiusNm = Math.ceil(coveringRadiusNm / RADIUS_STEP_NM) * RADIUS_STEP_NM;
   return {
-    lat: roundToCenterStep(viewport.center.lat),
-    lon: normalizeSignedDeg(roundToCenterStep(viewport.center.lon)),
-    nm: Math.min(Math.min(viewportRadiusNm, radiusSettingNm) + ROUNDING_MARGIN_NM, MAX_RADIUS_NM),
+    lat: roundToCenterStep(center.lat),
+    lon: normalizeSignedDeg(roundToCenterStep(center.lon)),
+    nm: Math.min(Math.min(steppedRadiusNm, radiusSettingNm) + ROUNDING_MARGIN_NM, MAX_RADIUS_NM),
   };
 }
