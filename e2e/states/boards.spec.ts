@@ -55,8 +55,8 @@ defineScreenStates('boards', {
     await app.sendScenario('POST', 'arrival', { phase: 'landed' });
     await openBoards(app, 'Landed at');
   },
-  departed: (app) => openTab(app, 'Departed', /, Departed/),
-  arrived: (app) => openTab(app, 'Arrived', /, Landed/),
+  departed: (app) => openTab(app, 'Departed', / Departed/),
+  arrived: (app) => openTab(app, 'Arrived', / Landed/),
   search: async (app) => {
     await app.open('/boards');
     await searchBoard(app, 'dl 94');

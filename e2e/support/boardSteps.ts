@@ -7,7 +7,7 @@ export function getFocusCard(app: AppDriver, flightNo: string): Locator {
 }
 
 export function getFlightRow(app: AppDriver, flightNo: string): Locator {
-  return app.getButton(new RegExp(`^${flightNo}, `));
+  return app.getButton(new RegExp(`^\\d\\d:\\d\\d .*${flightNo} `));
 }
 
 export async function selectBoard(app: AppDriver, name: string): Promise<void> {

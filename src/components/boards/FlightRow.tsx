@@ -1,11 +1,10 @@
-import { compact } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SlotBell } from '@/components/follows/SlotBell';
 import { TabularText, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatBoardTime, getDelayMin, getExpectedTime } from '@/lib/boards/boardTime';
-import { describeFlightStatus, formatFlightRoute, getCityName, isDisrupted, isLate } from '@/lib/boards/flightStatus';
+import { describeFlightStatus, getCityName, isDisrupted, isLate } from '@/lib/boards/flightStatus';
 import type { SlotFlight } from '@/services/api/generated';
 import { MIN_TARGET_SIZE, SPACING } from '@/theme/metrics';
 import { FocusPinButton } from './FocusPinButton';
@@ -35,24 +34,12 @@ export const FlightRow = memo(function FlightRow({
   const status = describeFlightStatus(flight);
   const time = formatBoardTime(getExpectedTime(flight));
   const oldTime = getDelayMin(flight) === 0 ? null : formatBoardTime(flight.scheduled);
-  const gate = flight.gate && !isDisrupted(flight) ? `Gate ${flight.gate}` : null;
-  const alias = codeshare && `Also ${codeshare}`;
-  const note = alias ?? (flight.direction === 'arr' ? gate : null);
-  const spokenLabel = compact([
-    flight.flightNo,
-    alias,
-    formatFlightRoute(flight),
-    time,
-    oldTime && `scheduled ${oldTime}`,
-    status.label,
-    gate,
-    flight.belt && `Belt ${flight.belt}`,
-  ]).join(', ');
+  const arrivalGate = flight.direction === 'arr' && flight.gate && !isDisrupted(flight) ? `Gate ${flight.gate}` : null;
+  const note = codeshare ? `Also ${codeshare}` : arrivalGate;
 
   return (
     <RowFrame isFirst={isFirst} isLast={isLast}>
       <Touchable
-        aria-label={spokenLabel}
         accessibilityHint="Shows the aircraft on the map"
         style={styles.summary}
         onPress={() => onPress(flight)}
@@ -67,7 +54,7 @@ export const FlightRow = memo(function FlightRow({
               {time}
             </TabularText>
             {oldTime && (
-              <TabularText variant="caption" style={styles.struck}>
+              <TabularText variant="caption" aria-label={`scheduled ${oldTime}`} style={styles.struck}>
                 {oldTime}
               </TabularText>
             )}
