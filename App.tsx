@@ -1,6 +1,7 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
 import { AppProviders } from '@/components/app/AppProviders';
+import { HistoryRefresher } from '@/components/app/HistoryRefresher';
 import { SystemAppearance } from '@/components/app/SystemAppearance';
 import { useAppReadiness } from '@/hooks/useAppReadiness';
 import { AppNavigation } from '@/navigation/AppNavigation';
@@ -20,6 +21,7 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
     <AppProviders services={services} queryClient={queryClient}>
       <SystemAppearance />
       <AppNavigation />
+      <HistoryRefresher />
     </AppProviders>
   );
 }

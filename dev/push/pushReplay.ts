@@ -57,7 +57,7 @@ export function replayScriptedDelay(): void {
   const followId = entry?.follow.id ?? randomUUID();
   simulatedNotifications.deliver({
     notification: {
-      id: `${followId}:delay`,
+      id: `${followId}.delay`,
       followId,
       kind: 'delay',
       title: `${entry?.title ?? 'KL1002'} is delayed 20 min`,

@@ -1,8 +1,10 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import type { StackParamList } from './routes';
 
+export const LINK_PREFIX = 'rampside://';
+
 export const linking: LinkingOptions<StackParamList> = {
-  prefixes: ['rampside://'],
+  prefixes: [LINK_PREFIX],
   config: {
     // A link opened from a cold start has the tabs below it, so Back works.
     initialRouteName: 'Tabs',

@@ -1,7 +1,10 @@
-import type { AircraftPosition } from '@/services/api/generated/types.gen';
+import { compact } from 'es-toolkit';
+import { useMemo } from 'react';
+import { getFollowedPosition } from '@/lib/follows/followedPosition';
+import type { MapAircraft } from '@/lib/map/mapAircraft';
+import { useFollowStore } from '@/stores/follows/followStore';
 
-const NO_POSITIONS: AircraftPosition[] = [];
-
-export function useFollowedPositions(): AircraftPosition[] {
-  return NO_POSITIONS;
+export function useFollowedPositions(): MapAircraft[] {
+  const entries = useFollowStore((follows) => follows.entries);
+  return useMemo(() => compact(entries.map(getFollowedPosition)), [entries]);
 }

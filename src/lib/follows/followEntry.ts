@@ -50,3 +50,13 @@ export function applyOptions(entry: FollowEntry, options: FollowOptions): Follow
   const follow = zFollow.parse({ ...entry.follow, ...options });
   return { ...entry, follow, cardStartedAtMs: follow.showCard ? entry.cardStartedAtMs : null };
 }
+
+/** Returns null unless delay notifications are on. */
+export function getDelayOptions(
+  entry: FollowEntry | undefined,
+): { delayThresholdMin: number; referenceArrivalAt: string | null } | null {
+  const follow = entry?.follow;
+  if (!follow || follow.kind === 'airport' || !follow.notifyDelay) return null;
+  const referenceArrivalAt = follow.kind === 'flight' ? follow.referenceArrivalAt : null;
+  return { delayThresholdMin: follow.delayThresholdMin, referenceArrivalAt };
+}

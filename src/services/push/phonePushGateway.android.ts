@@ -1,0 +1,1 @@
+export { createForegroundServiceGateway as createPhonePushGateway } from './foregroundServiceGateway';
