@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { buildAirport, buildWeather } from '../../test/builders/weather';
+import { buildAirport, buildAtis, buildWeather } from '../../test/builders/weather';
 import { createTestApi, TestResponse } from '../../test/createTestApi';
 import { addPin, removePin } from './pinStore';
 import { getCachedWeather, loadCachedWeather, refreshAirportWeather, useWeatherCache } from './weatherCache';
 
 const WEATHER = buildWeather();
+const YESTERDAY = '2027-01-11T12:55:00.000Z';
+const TODAY = '2027-01-12T12:55:00.000Z';
 
 const refreshWithReply = (reply: unknown) =>
   refreshAirportWeather(createTestApi({ 'GET /airport/EHAM/weather': reply }), 'EHAM');
@@ -31,6 +33,17 @@ describe('weather cache', () => {
     const { weather } = await refreshWithReply(WEATHER);
 
     expect((await refreshWithReply(buildWeather())).weather).toBe(weather);
+  });
+
+  it.each([
+    ['an unchanged ATIS keeps its earlier time', 'INFO R 1255Z', YESTERDAY],
+    ['a changed ATIS takes its new time', 'INFO S 1255Z', TODAY],
+  ])('%s', async (_title, text, expectedIssuedAt) => {
+    await refreshWithReply(buildWeather({ atis: buildAtis({ text: 'INFO R 1255Z', issuedAt: YESTERDAY }) }));
+
+    const { weather } = await refreshWithReply(buildWeather({ atis: buildAtis({ text, issuedAt: TODAY }) }));
+
+    expect(weather?.atis?.issuedAt).toBe(expectedIssuedAt);
   });
 
   it('publishes the stored weather before it sends a request', async () => {

@@ -3,6 +3,7 @@ import { difference } from 'es-toolkit';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { listAtisReports } from '@/lib/weather/atisReports';
+import { keepAtisIssueTimes } from '@/lib/weather/keepAtisIssueTimes';
 import { getApiFailure, type ApiClient, type ApiFailure } from '@/services/api/apiClient';
 import type { AirportWeather } from '@/services/api/generated';
 import { zAirportWeather } from '@/services/api/generated/zod.gen';
@@ -60,7 +61,8 @@ export async function loadCachedWeather(icao: string): Promise<CachedWeather> {
 export async function refreshAirportWeather(api: ApiClient, icao: string): Promise<CachedWeather> {
   const previous = await loadCachedWeather(icao);
   try {
-    const weather = replaceEqualDeep(previous.weather, await fetchAirportWeather(api, icao));
+    const fetchedWeather = await fetchAirportWeather(api, icao);
+    const weather = replaceEqualDeep(previous.weather, keepAtisIssueTimes(previous.weather, fetchedWeather));
     updateCachedWeather(icao, { weather, fetchedAtMs: getNowMs(), failure: null });
     await storeIfPinned(icao);
     await recordAtisReports(listAtisReports(weather), getNowMs());
