@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
@@ -7,6 +7,7 @@ import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { useScrollContentStyle } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
 import { refreshMountedWeather } from '@/hooks/useAirportWeather';
+import { useIncrementalList } from '@/hooks/useIncrementalList';
 import { useIsPinLimitReached } from '@/hooks/usePinnedAirports';
 import type { Airport } from '@/lib/airports/airport';
 import { playImpactHaptic, playSelectionHaptic } from '@/services/haptics';
@@ -15,8 +16,8 @@ import { movePin, subscribeToAppendedPins } from '@/stores/pinStore';
 import { SPACING } from '@/theme/metrics';
 import { AirportCard, DRAG_ACTIVATION_DELAY_MS } from './AirportCard';
 
-/** The cards that fill a phone's screen. The rest mount after the first frame, so launch time is independent of them. */
-const FIRST_FRAME_CARD_COUNT = 5;
+/** The number of cards that fills a phone's screen. */
+const CARD_BATCH_SIZE = 4;
 
 interface PinnedAirportListProps {
   airports: Airport[];
@@ -34,7 +35,7 @@ export function PinnedAirportList({ airports, selectedIcao, header, onOpen }: Pi
   const queryClient = useQueryClient();
   const contentStyle = useScrollContentStyle();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const isFirstFrame = useDeferredValue(false, true);
+  const mountedAirports = useIncrementalList(airports, CARD_BATCH_SIZE);
   const isPinLimitReached = useIsPinLimitReached();
 
   const renderCard = useCallback<SortableGridRenderItem<Airport>>(
@@ -61,7 +62,7 @@ export function PinnedAirportList({ airports, selectedIcao, header, onOpen }: Pi
       {header}
       <Sortable.Grid
         columns={1}
-        data={isFirstFrame ? airports.slice(0, FIRST_FRAME_CARD_COUNT) : airports}
+        data={mountedAirports}
         keyExtractor={getIcao}
         renderItem={renderCard}
         rowGap={SPACING.md}
