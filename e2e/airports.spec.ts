@@ -58,7 +58,7 @@ test('briefing: the empty search offers the nearest airports', async ({ app }) =
 
   await app.getButton('Search airports').click();
 
-  await expect(app.page.getByRole('button', { name: /\d+ NM/ }).first()).toHaveAccessibleName(/^EHAM, .* 6 NM/);
+  await expect(app.page.getByRole('button', { name: /\d+ NM/ }).first()).toHaveAccessibleName(/^EHAM .* 6 NM/);
 });
 
 test('a dragged card keeps its new position after a relaunch', async ({ app, page }) => {

@@ -30,11 +30,7 @@ export function AirportResultRow({ airport, distanceNm, onPress }: AirportResult
   const description = compact([distance, locality, isPinned && 'pinned']).join(' · ');
 
   return (
-    <Touchable
-      aria-label={`${airport.icao}, ${airport.name}, ${description}`}
-      style={styles.row}
-      onPress={() => onPress(airport)}
-    >
+    <Touchable style={styles.row} onPress={() => onPress(airport)}>
       <View style={styles.body}>
         <View style={styles.codes}>
           <Text variant="strong" maxFontSizeMultiplier={1.4}>
