@@ -27,4 +27,5 @@ export async function pinFlight(app: AppDriver, flightNo: string): Promise<void>
   await app.getButton(`Pin ${flightNo}`).click();
   await app.getButton('Close search').or(app.getButton('Clear search')).first().click();
   await expect(getFocusCard(app, flightNo)).toBeVisible();
+  await expect(app.page.getByRole('radio', { name: 'Next departures' })).toBeVisible();
 }

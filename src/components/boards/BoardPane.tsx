@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -11,7 +11,7 @@ import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
 import { BoardList } from './BoardList';
 import { BoardPlaceholder } from './BoardPlaceholder';
 import { DirectionSwitch } from './DirectionSwitch';
-import { FocusCards, NoFocusFlightHint } from './FocusCards';
+import { AlreadyInFocusNotice, FocusCards, NoFocusFlightHint } from './FocusCards';
 import { StaleNotice } from './StaleNotice';
 
 const TAB_OPTIONS = [
@@ -37,13 +37,12 @@ interface BoardPaneProps {
 export function BoardPane(props: BoardPaneProps): ReactElement {
   const { tab, board, focusFlights, searchText, isBesideFocusCards, onSelectTab, onOpenFlight } = props;
   const [direction, setDirection] = useState<FlightDirection>('dep');
-  const query = useDeferredValue(searchText?.trim() ?? '');
+  const query = searchText?.trim() ?? '';
   const items = useBoardItems({ tab, flights: board.flights, focusFlights, direction, query });
 
   const matchingFocusFlights = tab === 'focus' ? searchFlights(focusFlights, query) : [];
   const cardFlights = isBesideFocusCards ? [] : matchingFocusFlights;
   const isBrowsingFocus = tab === 'focus' && query === '' && (board.flights !== null || board.failure === null);
-  const isAnsweredByCards = query !== '' && matchingFocusFlights.length > 0;
   const latestFlight = board.flights?.[0] ?? matchingFocusFlights[0];
 
   const header = (cardFlights.length > 0 || isBrowsingFocus) && (
@@ -53,6 +52,12 @@ export function BoardPane(props: BoardPaneProps): ReactElement {
       {isBrowsingFocus && <DirectionSwitch value={direction} onChange={setDirection} />}
     </>
   );
+
+  function renderPlaceholder(): ReactElement | null {
+    const isAnsweredByCards = query !== '' && matchingFocusFlights.length > 0;
+    if (isAnsweredByCards) return isBesideFocusCards ? <AlreadyInFocusNotice /> : null;
+    return <BoardPlaceholder tab={tab} board={board} query={query} onSelectTab={onSelectTab} />;
+  }
 
   return (
     <>
@@ -72,11 +77,7 @@ export function BoardPane(props: BoardPaneProps): ReactElement {
         items={items}
         query={query}
         header={header}
-        placeholder={
-          isAnsweredByCards ? null : (
-            <BoardPlaceholder tab={tab} board={board} query={query} onSelectTab={onSelectTab} />
-          )
-        }
+        placeholder={renderPlaceholder()}
         scrollKey={[tab, query, cardFlights.length].join()}
         onOpenFlight={onOpenFlight}
         onRefresh={board.refresh}

@@ -2,6 +2,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import type { SlotFlight } from '@/services/api/generated';
 import { RADIUS, SPACING } from '@/theme/metrics';
@@ -19,6 +20,11 @@ export function FocusCards({ flights, onOpen }: FocusCardsProps): ReactElement[]
       <FocusCard flight={flight} onOpen={onOpen} />
     </Animated.View>
   ));
+}
+
+/** Stands in for search results that are all in the pane of focus cards. */
+export function AlreadyInFocusNotice(): ReactElement {
+  return <EmptyState icon={Pin} title="Pinned to Focus" message="Every matching flight is among your focus flights." />;
 }
 
 export function NoFocusFlightHint(): ReactElement {

@@ -23,11 +23,13 @@ const useStyles = createThemedStyles((colors) =>
       paddingLeft: SPACING.md + 2,
       paddingRight: SPACING.xs,
       borderWidth: 1,
+      // The padding replaces the top border, because FlashList ignores a recycled row's height change of 1 pt.
       borderTopWidth: 0,
+      paddingTop: 1,
       borderColor: colors.border,
       backgroundColor: colors.card,
     },
-    first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+    first: { borderTopWidth: 1, paddingTop: 0, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
     last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   }),
 );
