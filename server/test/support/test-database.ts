@@ -1,34 +1,19 @@
 import { noop } from 'es-toolkit';
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
-import pg from 'pg';
 import { onTestFinished } from 'vitest';
-import { DEV_DATABASE_URL } from '../../dev/database-url.js';
+import { createTemporaryDatabase } from '../../scripts/temporary-database.js';
+
+export { runQuery } from '../../scripts/temporary-database.js';
 
 const DEFAULT_POSTGRES_PORT = 5432;
 
-export async function runQuery(databaseUrl: string, statement: string) {
-  const client = new pg.Client(databaseUrl);
-  await client.connect().catch((cause) => {
-    throw new Error('PostgreSQL is unreachable. Start it, or set DATABASE_URL.', { cause });
-  });
-  try {
-    return (await client.query(statement)).rows;
-  } finally {
-    await client.end();
-  }
-}
-
-/** Creates an empty database for the current test, and returns its address. The user needs the CREATEDB privilege. */
+/** Creates an empty database for the current test, and returns its address. */
 export async function createTestDatabase(): Promise<string> {
-  const name = `rampside_test_${randomUUID().replaceAll('-', '')}`;
-  await runQuery(DEV_DATABASE_URL, `create database ${name}`);
-  onTestFinished(async () => void (await runQuery(DEV_DATABASE_URL, `drop database ${name} with (force)`)));
-  const url = new URL(DEV_DATABASE_URL);
-  url.pathname = name;
-  return url.href;
+  const database = await createTemporaryDatabase();
+  onTestFinished(() => database[Symbol.asyncDispose]());
+  return database.url;
 }
 
 /** Starts a loopback TCP proxy to `databaseUrl`, so that a test can cause an outage without stopping PostgreSQL. */
