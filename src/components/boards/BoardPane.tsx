@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SlotDeliveryNotice } from '@/components/follows/SlotDeliveryNotice';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { BoardState } from '@/hooks/boards/useBoard';
@@ -72,6 +73,7 @@ export function BoardPane(props: BoardPaneProps): ReactElement {
           />
         )}
         {latestFlight && <StaleNotice flight={latestFlight} failure={board.failure} onRetry={board.refresh} />}
+        <SlotDeliveryNotice />
       </View>
       <BoardList
         items={items}
