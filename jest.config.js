@@ -25,11 +25,21 @@ const sharedSettings = {
   ),
 };
 
-// Component tests (.tsx) run under both presets; logic tests (.ts) do not depend on the platform and run once.
+// Component tests (.tsx) run under both presets; logic tests (.ts) run once, under iOS unless named .android.test.ts.
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    { ...sharedSettings, displayName: 'ios', preset: 'jest-expo/ios', testMatch: ['**/*.test.ts?(x)'] },
-    { ...sharedSettings, displayName: 'android', preset: 'jest-expo/android', testMatch: ['**/*.test.tsx'] },
+    {
+      ...sharedSettings,
+      displayName: 'ios',
+      preset: 'jest-expo/ios',
+      testMatch: ['**/*.test.ts?(x)', '!**/*.android.test.*'],
+    },
+    {
+      ...sharedSettings,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: ['**/*.test.tsx', '**/*.android.test.ts'],
+    },
   ],
 };

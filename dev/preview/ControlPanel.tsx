@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-na
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/theme/metrics';
 import { HAS_LIVE_FEEDS } from '../devServer';
+import { AlertControls } from './AlertControls';
 import { LocationControl } from './LocationControl';
 import { ScenarioControls } from './ScenarioControls';
 
@@ -21,6 +22,7 @@ export function ControlPanel({ style, children }: ControlPanelProps): ReactEleme
       </Text>
       {!HAS_LIVE_FEEDS && <ScenarioControls />}
       <LocationControl />
+      <AlertControls />
     </ScrollView>
   );
 }

@@ -13,6 +13,10 @@ function createFeedFailure(label: string, feed: string): Scenario {
   return { label, request: { method: 'PUT', url: `feeds/${feed}`, data: { isFailing: true } } };
 }
 
+function createPushMode(label: string, mode: string): Scenario {
+  return { label, request: { method: 'PUT', url: 'push', data: { mode } } };
+}
+
 export const SCENARIO_GROUPS: readonly { title: string; scenarios: readonly Scenario[] }[] = [
   {
     title: 'Weather',
@@ -39,6 +43,15 @@ export const SCENARIO_GROUPS: readonly { title: string; scenarios: readonly Scen
       createPostScenario('Change gate', 'departure', { gate: 'D57' }),
       createPostScenario('Depart', 'departure', { isOffBlock: true }),
       createPostScenario('Cancel', 'departure', { isCancelled: true }),
+    ],
+  },
+  {
+    title: 'Push',
+    scenarios: [
+      createPushMode('Enable', 'enabled'),
+      createPushMode('Refuse registration', 'refused'),
+      createPushMode('Slow registration', 'slow'),
+      createPostScenario('Send due pushes', 'push/cycle'),
     ],
   },
   {

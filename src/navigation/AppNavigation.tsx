@@ -9,6 +9,7 @@ import { usePaletteName } from '@/theme/themeContext';
 import { AppStack } from './AppStack';
 import { linking } from './linking';
 import type { StackParamList } from './routes';
+import { TappedLinkHandler } from './TappedLinkHandler';
 
 const HOME_STATE = { routes: [{ name: 'Tabs' }] };
 
@@ -30,6 +31,7 @@ export function AppNavigation(): ReactElement {
         documentTitle={{ enabled: false }}
       >
         <AppStack />
+        <TappedLinkHandler />
       </NavigationContainer>
     </ErrorBoundary>
   );
