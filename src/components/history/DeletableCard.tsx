@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
-import { Touchable } from '@/components/ui/Touchable';
+import { SwipeRowTouchable, SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/themeContext';
 
@@ -35,9 +34,9 @@ export function DeletableCard({
     <SwipeToDelete label={deleteLabel} onDelete={onDelete}>
       <Card style={[styles.card, isSelected && styles.selectedCard]}>
         {onPress ? (
-          <Touchable {...contentProps} onPress={() => onPress()}>
+          <SwipeRowTouchable {...contentProps} onPress={() => onPress()}>
             {children}
-          </Touchable>
+          </SwipeRowTouchable>
         ) : (
           <View {...contentProps} accessible role="group">
             {children}
