@@ -7,10 +7,8 @@ import { useNow } from '@/hooks/useNow';
 import { MINUTE_MS } from '@/lib/format/time';
 import { getAirframeSubtitle, getAirframeTitle, type Airframe, type LegSummary } from '@/lib/history/airframe';
 import { formatLegAge, getLegStatus, LEG_STATUS_LABELS } from '@/lib/history/legStatus';
-import { isLegFinished } from '@/lib/history/mergeLegs';
 import { AIRCRAFT_OUTLINE_PATH, AIRCRAFT_OUTLINE_SIZE } from '@/lib/map/aircraftOutline';
 import { deleteAirframe } from '@/stores/history/historyActions';
-import type { ColorName } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createThemedStyles, useColors } from '@/theme/themeContext';
 import { DeletableCard } from './DeletableCard';
@@ -25,28 +23,25 @@ interface AirframeCardProps {
   onOpen: (icao24: string) => void;
 }
 
-function RouteLine({ leg, color }: { leg: LegSummary; color: ColorName }): ReactElement {
+function RouteLine({ leg, isInFlight }: { leg: LegSummary; isInFlight: boolean }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const color = isInFlight ? colors.accent : colors.secondary;
   const viewBox = `0 0 ${AIRCRAFT_OUTLINE_SIZE} ${AIRCRAFT_OUTLINE_SIZE}`;
   return (
     <View style={styles.route}>
       <Text variant="strong" color={leg.fromIcao ? 'foreground' : 'secondary'}>
         {leg.fromIcao ?? 'Unknown'}
       </Text>
-      <View style={[styles.line, { backgroundColor: colors[color] }]} />
+      <View style={[styles.line, isInFlight && styles.activeLine]} />
       <View aria-hidden style={styles.symbol}>
         <Svg width={SYMBOL_SIZE} height={SYMBOL_SIZE} viewBox={viewBox}>
-          <Path d={AIRCRAFT_OUTLINE_PATH} fill={colors[color]} />
+          <Path d={AIRCRAFT_OUTLINE_PATH} fill={color} />
         </Svg>
       </View>
-      {isLegFinished(leg) ? (
-        <Text variant="strong" color={leg.toIcao ? 'foreground' : 'secondary'}>
-          {leg.toIcao ?? 'Unknown'}
-        </Text>
-      ) : (
-        <View style={styles.line} />
-      )}
+      <Text variant="strong" color={leg.toIcao ? 'foreground' : 'secondary'}>
+        {leg.toIcao ?? (isInFlight ? 'En route' : 'Unknown')}
+      </Text>
     </View>
   );
 }
@@ -78,7 +73,7 @@ export const AirframeCard = memo(function AirframeCard({
       </View>
       {latestLeg ? (
         <View style={styles.latestLeg}>
-          <RouteLine leg={latestLeg} color={status === 'inFlight' ? 'accent' : 'secondary'} />
+          <RouteLine leg={latestLeg} isInFlight={status === 'inFlight'} />
           <View style={styles.row}>
             <Text variant="caption">{latestLeg.callsign ?? 'No callsign'}</Text>
             <Text variant="caption">{formatLegAge(latestLeg, nowMs)}</Text>
@@ -103,6 +98,7 @@ const useStyles = createThemedStyles((colors) =>
     latestLeg: { gap: 2, paddingTop: SPACING.xs },
     route: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
     line: { flex: 1, height: 1.5, borderRadius: RADIUS.pill, backgroundColor: colors.border },
+    activeLine: { backgroundColor: colors.accent },
     symbol: { transform: [{ rotate: '90deg' }] },
   }),
 );

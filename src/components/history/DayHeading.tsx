@@ -2,7 +2,6 @@ import { sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { StatGrid } from '@/components/weather/StatGrid';
 import { useNow } from '@/hooks/useNow';
 import { formatDuration, MINUTE_MS } from '@/lib/format/time';
 import { formatDistance } from '@/lib/format/units';
@@ -12,6 +11,7 @@ import type { Leg } from '@/services/api/generated/types.gen';
 import { deleteLegs } from '@/stores/history/historyActions';
 import { SPACING } from '@/theme/metrics';
 import { DeletableCard } from './DeletableCard';
+import { StatRow } from './StatRow';
 
 /** A day's title and totals. Swiping the totals deletes the day's legs. */
 export function DayHeading({ icao24, date, legs }: { icao24: string; date: string; legs: Leg[] }): ReactElement {
@@ -24,7 +24,7 @@ export function DayHeading({ icao24, date, legs }: { icao24: string; date: strin
         deleteLabel="Delete day"
         onDelete={() => void deleteLegs(icao24, legs, `${title} deleted`)}
       >
-        <StatGrid
+        <StatRow
           stats={[
             { label: 'Flights', value: String(legs.length) },
             { label: 'Airborne', value: formatDuration(sumBy(legs, getAirborneTimeMs)) },

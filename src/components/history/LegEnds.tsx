@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { LEG_STATUS_LABELS, type LegStatus } from '@/lib/history/legStatus';
+import { useNow } from '@/hooks/useNow';
+import { MINUTE_MS } from '@/lib/format/time';
+import { formatLegAge, LEG_STATUS_LABELS, type LegStatus } from '@/lib/history/legStatus';
 import { describeArrival, describeDeparture, type LegEndText } from '@/lib/history/legText';
 import type { Leg } from '@/services/api/generated/types.gen';
 import { SPACING } from '@/theme/metrics';
@@ -30,6 +32,8 @@ function LegEnd({ end, status, align }: LegEndProps): ReactElement {
 
 /** A leg's two airports and times, with its altitude profile between them. */
 export function LegEnds({ leg, status }: { leg: Leg; status: LegStatus }): ReactElement {
+  const nowMs = useNow(MINUTE_MS);
+  const arrival = status === 'inFlight' ? { name: null, time: formatLegAge(leg, nowMs) } : describeArrival(leg);
   return (
     <View>
       <View style={styles.codes}>
@@ -41,7 +45,7 @@ export function LegEnds({ leg, status }: { leg: Leg; status: LegStatus }): React
       </View>
       <View style={styles.ends}>
         <LegEnd end={describeDeparture(leg)} status={status} align="left" />
-        <LegEnd end={describeArrival(leg)} status={status} align="right" />
+        <LegEnd end={arrival} status={status} align="right" />
       </View>
     </View>
   );

@@ -5,7 +5,6 @@ import { Divider } from '@/components/ui/Divider';
 import { Pill } from '@/components/ui/Pill';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { TabularText, Text } from '@/components/ui/Text';
-import { StatGrid } from '@/components/weather/StatGrid';
 import { useTrafficSource } from '@/hooks/map/useTrafficSource';
 import { useNow } from '@/hooks/useNow';
 import { useUnits } from '@/hooks/useUnits';
@@ -19,6 +18,7 @@ import type { Leg, PhaseChange } from '@/services/api/generated/types.gen';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/themeContext';
 import { LegEnds } from './LegEnds';
+import { StatRow } from './StatRow';
 import { STATUS_COLORS } from './statusColors';
 
 const DOT_SIZE = 9;
@@ -61,7 +61,7 @@ export function LegFacts({ leg }: { leg: Leg }): ReactElement {
       <Card title="Local times" accessory={<Pill label={LEG_STATUS_LABELS[status]} color={STATUS_COLORS[status]} />}>
         <LegEnds leg={leg} status={status} />
         <Divider />
-        <StatGrid
+        <StatRow
           stats={[
             { label: isWhole ? 'Airborne' : 'Tracked', value: formatDuration(getAirborneTimeMs(leg)) },
             { label: 'Distance', value: formatDistance(leg.distanceNm) },

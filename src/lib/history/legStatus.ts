@@ -22,7 +22,7 @@ export function getLegStatus(leg: Pick<LegSummary, 'state' | 'lastSeenAt'>, nowM
 }
 
 /** "Landed 2 h ago" or "Seen just now". */
-export function formatLegAge({ state, onAt, lastSeenAt }: LegSummary, nowMs: number): string {
+export function formatLegAge({ state, onAt, lastSeenAt }: Omit<LegSummary, 'lastPosition'>, nowMs: number): string {
   return state === 'landed' && onAt !== null
     ? `Landed ${formatAge(nowMs - Date.parse(onAt))}`
     : `Seen ${formatAge(nowMs - Date.parse(lastSeenAt))}`;
