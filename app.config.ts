@@ -142,7 +142,7 @@ const config: ExpoConfig = {
       },
     ],
     ['./plugins/withWidgetUpdatePeriod', { resourceName: 'airport_widget_info', periodMs: WIDGET_UPDATE_PERIOD_MS }],
-    ['./plugins/withAsyncStorageSize', { sizeMb: 64 }],
+    ['./plugins/withAsyncStorageSize', { sizeMb: 256 }],
   ],
 };
 

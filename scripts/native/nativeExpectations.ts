@@ -58,7 +58,7 @@ export const NATIVE_EXPECTATIONS: readonly NativeExpectation[] = [
   {
     description: 'Android storage fits a full history',
     path: 'android/gradle.properties',
-    pattern: /AsyncStorage_db_size_in_MB=64/,
+    pattern: /AsyncStorage_db_size_in_MB=256/,
   },
   {
     description: 'iOS has a widget extension target',
