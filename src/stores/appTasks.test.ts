@@ -4,7 +4,7 @@ import { buildSlotFlight } from '../../test/builders/boards';
 import { buildFollowState, buildNotification, seedFollow } from '../../test/builders/follows';
 import { createFollowsServer } from '../../test/createFollowsServer';
 import { startAppTasks } from './appTasks';
-import { addFocusFlight, removeFocusFlight } from './focusStore';
+import { addFocusFlight, refreshFocusBoard, removeFocusFlight } from './focusStore';
 import { findEntry, getEntries } from './follows/followStore';
 import { addToHistory } from './history/historyActions';
 import { addPin } from './pinStore';
@@ -80,6 +80,17 @@ describe('a focus flight', () => {
     addFocusFlight(flight);
     await advanceSeconds(0);
     expect(await services.lockScreen.listCardFollowIds()).toHaveLength(1);
+  });
+
+  it('has its card updated as soon as the board shows a new TOBT', async () => {
+    jest.setSystemTime(Date.parse(flight.fetchedAt));
+    addFocusFlight(flight);
+    await advanceSeconds(0);
+    const previousCount = server.statusRequests.length;
+    server.routes['GET /schiphol/boards'] = [{ ...flight, focus: true, tobt: '2027-01-10T13:20:00Z' }];
+    await refreshFocusBoard(services.api);
+    await advanceSeconds(0);
+    expect(server.statusRequests).toHaveLength(previousCount + 1);
   });
 
   it('gets no card when it has departed', async () => {
