@@ -14,6 +14,8 @@ describe('ATIS wind', () => {
     ['WIND 050/9KT VRB BTN 350/ AND 080/', { variable: false, sector: { fromDeg: 350, toDeg: 80 } }],
     ['WIND 190/15 KT / 27 KT', { gustKt: 27 }],
     ['WND 220 AT 12 GUSTS 21', { directionDeg: 220, speedKt: 12, gustKt: 21 }],
+    ['240 DEG 7 KT VIS 8 KM', { directionDeg: 240, speedKt: 7 }],
+    ['TRL 50 240 DEG, 7 KT, 19 KT MAX', { directionDeg: 240, speedKt: 7, gustKt: 19 }],
     ['WIND 220 DEG 5 MPS', { speedKt: 10 }],
     ['WIND 220 DEG TRUE 12 KT', { directionDeg: 220, reference: 'true' }],
     ['WND: 100/12, MAX XW 19 KTS', { speedKt: 12, gustKt: null }],
@@ -29,6 +31,7 @@ describe('ATIS wind', () => {
     '/////KT 10SM CLR 04/M02 A3001 RMK PK WND 27030/0915',
     'LOW LEVEL WIND SHEAR ADZYS IN EFCT.',
     'WIND 1500FT 270/35KT',
+    'WIND 1500FT 270 DEG 35 KT',
     'TREND TEMPO 27025KT',
     'WIND 470/10KT',
   ])('finds no surface wind in %j', (text) => {

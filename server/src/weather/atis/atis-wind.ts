@@ -20,6 +20,8 @@ const WIND_FORMS = [
   String.raw`${LABEL}(?<direction>\d{3})(?:\s?[-V]\s?(?<upperDirection>\d{3}))?${DEGREES}${REFERENCE}[\s,/]{1,3}(?:AT\s)?${SPEED}`,
   // WIND VRB 2 KT, WIND VRB BTN 100 AND 160 DEG 3 KT
   String.raw`${LABEL}(?<direction>${VARIABLE})(?:\s${SECTOR}${DEGREES})?[\s,/]{0,3}(?:AT\s)?${SPEED}`,
+  // 1020Z 250 DEG 5 KT: without its label, a wind is the surface wind only at the start of a sentence or of the report.
+  String.raw`(?<=^|(?:\d{4}Z|TRL\s\d{2,3})\s)(?<direction>\d{3})\s?DEG,?\s(?<speed>\d{1,2})\s?(?<unit>${UNIT})\b`,
   // WIND CALM
   String.raw`${LABEL}CALM\b`,
 ];

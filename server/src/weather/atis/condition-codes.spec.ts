@@ -10,6 +10,8 @@ describe('runway conditions', () => {
     ['RWY 17 RUNWAY CONDITION CODE FOUR FOUR TWO', ['17 4/4/2']],
     ['RWY 17 RWYCC FIRST PART 5 SECOND PART 3 THIRD PART 3', ['17 5/3/3']],
     ['RWY 17 RCR AT TIME 0910. RWYCC: 5/5/\r\n4', ['17 5/5/4']],
+    ['RWY 17 RWYCC TOUCH DOWN 5 MID POINT 4 STOP END 3', ['17 5/4/3']],
+    ['RWYCC RWY 17 AT TIME 0910 5/5/4 WET RWYCC RWY 8 AT 0915 3/3/3', ['17 5/5/4', '08 3/3/3']],
     ['RWY 17 RWYCC 4', ['17 4/4/4']],
     ['RWY 8L/8R/17 RWYCC 5/5/5', ['08L 5/5/5', '08R 5/5/5', '17 5/5/5']],
     ['DEPG RWY 3, RWY 8L, RWY 8R CONDITION CODES 5 5 5.', ['08R 5/5/5']],

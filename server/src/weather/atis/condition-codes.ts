@@ -24,13 +24,15 @@ const LOOKAHEAD_WORD_COUNT = 40;
 const KEYWORD = /^(?:(?:COND|RWY|SFC) CODE|RWYCC|RCC|SCC|CC|FICON|RSCD?|RCR|RCAM|CODE|(?:FIELD|SFC|RWY) COND)\b/;
 /** Words between a keyword and its digits. */
 const CODE_PREFIX = /^(?: (?:[.,:-]|FOR|ALL|RWY|IS|ARE|OF|FICON|(?:AT )?(?:TIME )?\d{4}Z?))* /;
-const THIRD_LABEL = '(?:(?:FIRST|SECOND|THIRD|LAST|PART|TDZ|TOUCHDOWN|MID|MIDPOINT|END|ROLLOUT|AND|[.,:/-]) )*';
+const THIRD_LABEL =
+  '(?:(?:FIRST|SECOND|THIRD|LAST|PART|TDZ|TOUCH ?DOWN|ZONE|MID(?: ?POINT|DLE)?|STOP|END|ROLL ?OUT|AND|[.,:/-]) )*';
 const NO_UNIT = String.raw`(?= |$)(?! (?:PCT|PER|FT|FEET|M|MM|DEG)\b)`;
 const SEPARATE_DIGITS = new RegExp(`^${THIRD_LABEL}([0-6]) ${THIRD_LABEL}([0-6]) ${THIRD_LABEL}([0-6])${NO_UNIT}`);
 const JOINED_DIGITS = new RegExp(`^([0-6])([0-6])([0-6])${NO_UNIT}`);
 const ONE_DIGIT = new RegExp(`^([0-6])${NO_UNIT}(?! /)`);
 /** After a runway, three joined digits are usually a wind direction, unless a time or a surface word follows. */
 const JOINED_DIGITS_WITH_DETAIL = /^([0-6])([0-6])([0-6])(?= (?:(?:AT )?\d{4}|DRY|WET))/;
+const REPORT_TIME = /^AT (?:TIME )?\d{4}Z?(?: UTC)?(?= )/;
 const SLASHED_CODE = /^\d \/ \d \/ \d/;
 
 /** Words between a runway and the keyword of its own code. */
@@ -56,7 +58,8 @@ export function findConditionReports(tokens: Token[], clauses: ClassifiedClause[
   // `RSC 15R 5/5/5` names the runway between the keyword and the digits, and one keyword can head several runways.
   const afterRunway = clauses.flatMap(({ mention, after }) => {
     const isCode = mention.startIndex > (keywordIndexes[0] ?? Infinity) || SLASHED_CODE.test(after);
-    const match = isCode ? readCode(tokens, mention.endIndex, [SEPARATE_DIGITS, JOINED_DIGITS_WITH_DETAIL]) : null;
+    const codeIndex = mention.endIndex + countWords(REPORT_TIME.exec(after)?.[0] ?? '');
+    const match = isCode ? readCode(tokens, codeIndex, [SEPARATE_DIGITS, JOINED_DIGITS_WITH_DETAIL]) : null;
     return match ? [createReport(tokens, clauses, match, mention.runways)] : [];
   });
   return sortRanges(uniqBy([...afterKeyword, ...afterRunway], ({ start }) => start));

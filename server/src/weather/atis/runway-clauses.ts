@@ -1,5 +1,5 @@
 import { takeRightWhile } from 'es-toolkit';
-import type { RunwayMention } from './runway-mentions.js';
+import { areOppositeEnds, type RunwayMention } from './runway-mentions.js';
 import { joinWords, SENTENCE_END, type Token } from './tokens.js';
 import { STATEMENT_WORD } from './vocabulary.js';
 
@@ -10,6 +10,8 @@ export interface RunwayClause {
   /** The end of `before` that consists of statement words, such as `EXP ILS Z APCH TO`. */
   leadIn: string;
   after: string;
+  /** The words after the full stop, if the mention is a whole sentence that directly follows the previous mention. */
+  afterLoneMention: string | null;
   /** Whether the previous mention is in the same sentence. */
   continuesSentence: boolean;
   isFirstMention: boolean;
@@ -22,7 +24,6 @@ export interface RunwayClause {
 }
 
 const MAX_CONTEXT_WORD_COUNT = 20;
-const OPPOSITE_END_DIFFERENCE = 18;
 
 const IS_STATEMENT_WORD = new RegExp(`^${STATEMENT_WORD}$`);
 
@@ -37,23 +38,21 @@ export function createRunwayClauses(tokens: Token[], mentions: RunwayMention[]):
     const precedingText = joinWords(tokens, previous?.endIndex, mention.startIndex);
     const continuesSentence = previous !== undefined && !precedingText.split(' ').includes(SENTENCE_END);
     const before = getWordsBefore(precedingText, continuesSentence);
+    const followingText = joinWords(tokens, mention.endIndex, next?.startIndex);
+    const after = getWordsAfter(followingText).join(' ');
     return {
       mention,
       before: before.join(' '),
       leadIn: takeRightWhile(before, (word) => IS_STATEMENT_WORD.test(word)).join(' '),
-      after: getWordsAfter(joinWords(tokens, mention.endIndex, next?.startIndex)).join(' '),
+      after,
+      afterLoneMention: precedingText === SENTENCE_END && after === '' ? followingText.replace(/^\. ?/, '') : null,
       continuesSentence,
       isFirstMention: index === 0,
-      precedesOtherEnd: next?.startIndex === mention.endIndex && areOppositeEnds(mention, next),
+      precedesOtherEnd: next?.startIndex === mention.endIndex && areOppositeEnds(mention.runways[0], next.runways[0]),
       isInNotices: noticesIndex >= 0 && noticesIndex < mention.startIndex,
       isLabelled: mention.hasKeyword && tokens[mention.startIndex + 1]?.word === ':',
     };
   });
-}
-
-function areOppositeEnds(first: RunwayMention, second: RunwayMention): boolean {
-  const getNumber = ({ runways }: RunwayMention): number => Number(runways[0]?.slice(0, 2));
-  return Math.abs(getNumber(first) - getNumber(second)) === OPPOSITE_END_DIFFERENCE;
 }
 
 function getWordsBefore(precedingText: string, followsMention: boolean): string[] {

@@ -16,7 +16,15 @@ interface Designator {
   wordCount: number;
 }
 
+/** One runway of a list. Its indexes leave out the separator before it. */
+interface ListItem {
+  runway: string;
+  startIndex: number;
+  endIndex: number;
+}
+
 const MAX_RUNWAY_NUMBER = 36;
+const OPPOSITE_END_DIFFERENCE = 18;
 const LOOKAROUND_WORD_COUNT = 14;
 
 const KEYWORD = /^RWY (?:[,:] )*/;
@@ -40,33 +48,63 @@ const CUE_BEFORE_NUMBER = new RegExp(
 const CUE_AFTER_NUMBER =
   /^\d\d? (?:(?:[,/] \d\d? )*(?:[,/]|AND) \d\d?[LRC]\b|(?:AND \d\d? )?FOR (?:ARR|DEP)|COND CODE|[0-6]{3} \d{4})/;
 
+const ROLE_BEFORE_LIST = /(?<!FOR )\b(?:ARR|DEP)$/;
+
 export function findRunwayMentions(tokens: Token[]): RunwayMention[] {
   const mentions: RunwayMention[] = [];
   let index = 0;
   while (index < tokens.length) {
-    const mention = readMention(tokens, index);
-    if (mention) mentions.push(mention);
-    index = mention?.endIndex ?? index + 1;
+    const items = readList(tokens, index);
+    mentions.push(...splitOffClosure(tokens, items).flatMap((list) => createMention(tokens, list) ?? []));
+    index = items.at(-1)?.endIndex ?? index + 1;
   }
   return mentions;
 }
 
-function readMention(tokens: Token[], startIndex: number): RunwayMention | null {
+export function areOppositeEnds(first = '', second = ''): boolean {
+  return Math.abs(Number.parseInt(first) - Number.parseInt(second)) === OPPOSITE_END_DIFFERENCE;
+}
+
+function readList(tokens: Token[], startIndex: number): ListItem[] {
   const keyword = KEYWORD.exec(peekWords(tokens, startIndex))?.[0] ?? '';
   const firstIndex = startIndex + countWords(keyword);
   const words = peekWords(tokens, firstIndex);
   const first = CONDITION_CODE.test(words) ? null : readDesignator(words);
-  if (!first || (keyword === '' && !isRunwayWithoutKeyword(tokens, startIndex))) return null;
+  if (!first || (keyword === '' && !isRunwayWithoutKeyword(tokens, startIndex))) return [];
 
-  const runways = [first.runway];
-  let endIndex = firstIndex + first.wordCount;
-  let next = readListItem(peekWords(tokens, endIndex), first.runway);
-  while (next) {
-    runways.push(next.runway);
-    endIndex += next.wordCount;
-    next = readListItem(peekWords(tokens, endIndex), next.runway);
+  const items: ListItem[] = [];
+  let item: ListItem | null = { runway: first.runway, startIndex, endIndex: firstIndex + first.wordCount };
+  while (item) {
+    items.push(item);
+    item = readNextItem(tokens, item);
   }
-  return { runways, hasKeyword: keyword !== '', startIndex, endIndex, ...getTextRange(tokens, startIndex, endIndex) };
+  return items;
+}
+
+/** In `DEPG RWY 8, 15, 33 CLSD`, the role needs a runway, so only the last runway or pair of ends is closed. */
+function splitOffClosure(tokens: Token[], items: ListItem[]): ListItem[][] {
+  const [first] = items;
+  const last = items.at(-1);
+  if (!first || !last || tokens[last.endIndex]?.word !== 'CLSD') return [items];
+
+  const followsRole = ROLE_BEFORE_LIST.test(joinWords(tokens, first.startIndex - 2, first.startIndex));
+  const closedCount = items.length > 2 && areOppositeEnds(items.at(-2)?.runway, last.runway) ? 2 : 1;
+  const closedItems = items.slice(-closedCount);
+  const followsComma = tokens[(closedItems[0]?.startIndex ?? 0) - 1]?.word === ',';
+  return followsRole && followsComma ? [items.slice(0, -closedCount), closedItems] : [items];
+}
+
+function createMention(tokens: Token[], items: ListItem[]): RunwayMention | null {
+  const startIndex = items[0]?.startIndex;
+  const endIndex = items.at(-1)?.endIndex;
+  if (startIndex === undefined || endIndex === undefined) return null;
+  return {
+    runways: items.map(({ runway }) => runway),
+    hasKeyword: tokens[startIndex]?.word === 'RWY',
+    startIndex,
+    endIndex,
+    ...getTextRange(tokens, startIndex, endIndex),
+  };
 }
 
 function isRunwayWithoutKeyword(tokens: Token[], index: number): boolean {
@@ -84,19 +122,21 @@ function readDesignator(words: string): Designator | null {
 }
 
 /** Reads a separator and the next runway of a list. In `25L/C`, the second runway shares the number. */
-function readListItem(words: string, previousRunway: string): Designator | null {
+function readNextItem(tokens: Token[], previous: ListItem): ListItem | null {
+  const words = peekWords(tokens, previous.endIndex);
   const separator = SEPARATOR.exec(words)?.[0] ?? '';
+  const startIndex = previous.endIndex + countWords(separator);
   const item = words.slice(separator.length);
   if (CONDITION_CODE.test(item)) return null;
 
   const side = SIDE_ONLY.exec(item)?.groups?.side;
-  if (side && separator !== '' && /[LRC]$/.test(previousRunway)) {
-    return { runway: previousRunway.slice(0, -1) + side, wordCount: countWords(separator) + 1 };
+  if (side && separator !== '' && /[LRC]$/.test(previous.runway)) {
+    return { runway: previous.runway.slice(0, -1) + side, startIndex, endIndex: startIndex + 1 };
   }
   const designator = readDesignator(item);
   const isLoneDigit = separator === '' && /^\d\b(?! \d [LRC]\b)/.test(item);
   if (!designator || isLoneDigit) return null;
-  return { runway: designator.runway, wordCount: countWords(separator) + designator.wordCount };
+  return { runway: designator.runway, startIndex, endIndex: startIndex + designator.wordCount };
 }
 
 function peekWords(tokens: Token[], index: number): string {

@@ -37,7 +37,7 @@ const matchClosure: RunwayRule = ({ before, after }) => {
 };
 
 const FUTURE_BEFORE = new RegExp(
-  String.raw`(?:(?:\bFROM|\bAFTER|^AT) ${CLOCK_TIME}|\bCHANGE|\bLATER)(?: (?:UTC|LOCAL|${STATEMENT_WORD}))*$`,
+  String.raw`(?:(?:\bFROM|\bAFTER|^AT|\bAT(?=.* WILL BE$)) ${CLOCK_TIME}|\bCHANGE|\bLATER)(?: (?:UTC|LOCAL|${STATEMENT_WORD}))*$`,
 );
 const FUTURE_AFTER = new RegExp(
   String.raw`^(?:${STATEMENT_WORD} )*(?:(?:FROM|AFTER|AT) ${CLOCK_TIME}(?!(?: ,)? EXP)|IN \d+ MIN|LATER|SHORTLY)`,
@@ -48,10 +48,15 @@ const matchFutureChange: RunwayRule = ({ before, after }) =>
   FUTURE_BEFORE.test(before) || FUTURE_AFTER.test(after) ? 'notInUse' : null;
 
 const NOT_OFFERED =
-  /^(?:(?:APCH|ARR|DEP|FOR|IS|ARE) )*(?:AVBL|UNAVBL|MAY BE|(?:ON|UPON|BY) (?:PILOT )?REQ|O\/R|NOT|NA|PROHIBITED|OTS|OUT OF|(?:IN USE )?FOR TAXI)\b/;
+  /^(?:(?:APCH|ARR|DEP|FOR|IS|ARE) )*(?:AVBL|UNAVBL|MAY BE|(?:ON|UPON|BY) (?:PILOT )?REQ|O\/R|NOT|NA|PROHIBITED|CLOSURES?|OTS|OUT OF|(?:IN USE )?FOR TAXI)\b/;
 
 /** `VISUAL RWY 31 AVBL ON REQ`, `RNAV RWY 28R APCH NOT AUTHORIZED` */
 const matchNotOffered: RunwayRule = ({ after }) => (NOT_OFFERED.test(after) ? 'notInUse' : null);
+
+const HEDGE_BEFORE = new RegExp(String.raw`\b(?:DO NOT|MAY BE \S+|MAY (?:EXP|REQ))(?: (?!,)${STATEMENT_WORD})*$`);
+
+/** `JETS DO NOT DEPART RWY 33`, `PILOTS MAY BE ASKED TO LAND RWY 33` */
+const matchHedgedUse: RunwayRule = ({ before }) => (HEDGE_BEFORE.test(before) ? 'notInUse' : null);
 
 const SUBORDINATE_BEFORE = new RegExp(
   String.raw`\b(?:ON|IN|OF|FINAL|MISSED|DURING|AFTER|BEFORE|WHEN|IF|NO|WS|SHEAR|CTC|REQ|CROSS|CROSSING|DELAYS? FOR) (?:THE )?` +
@@ -142,6 +147,7 @@ export const RUNWAY_RULES: RunwayRule[] = [
   matchClosure,
   matchFutureChange,
   matchNotOffered,
+  matchHedgedUse,
   matchSubordinateClause,
   matchInstruction,
   matchInUseForRole,
@@ -158,7 +164,7 @@ export const RUNWAY_RULES: RunwayRule[] = [
 const NEXT_SUBJECT =
   '(?:ARR|DEP)(?! , )|EXP|SIMUL|PRIMARY|SECONDARY|SID|RWY|TWY|TRL|TL|TRANSITION|RCR|RSCD?|SFC|MET|METAR|AUTO|WIND|QNH|OPR|CAUTION';
 const STATEMENT_END = new RegExp(
-  String.raw`^${APPROACH_PHRASE}(?:$|[,/-]|(?:(?:${APPROACH_WORD}|${APPROACH_VARIANT})$|AND|OR|${IN_USE}|FROM|AT|FULL|TO BE|${NEXT_SUBJECT})\b|\d{4}Z|(?:\d{5}|VRB\d\d)[GK])|APCH IN USE$`,
+  String.raw`^${APPROACH_PHRASE}(?:$|[,/-]|(?:(?:${APPROACH_WORD}|${APPROACH_VARIANT})$|AND|OR|${IN_USE}|FROM|AT|INT|FULL|TO BE|${NEXT_SUBJECT})\b|\d{4}Z|(?:\d{5}|VRB\d\d)[GK])|APCH IN USE$`,
 );
 
 /** Tells whether the words after the mention end the statement, as opposed to describing the runway. */

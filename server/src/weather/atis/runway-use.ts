@@ -18,6 +18,11 @@ const DETAILED_LIST_LINK = /^(?:(?:, )?(?:FROM|AT|FULL|PRIMARY|TWR FREQ)\b.* (?:
 /** The mention heads its own surface report, although it follows a runway in use. */
 const SURFACE_REPORT = /^(?:, )?(?:RWY |SFC )*(?:COND|RWYCC|RCR AT|AT TIME)\b/;
 
+/** The sentence says something about the lone runway before it: `RWY 8. RWYCC 5 5 5`. */
+const RUNWAY_DESCRIPTION = /^(?:RWY |SFC )*(?:COND|RWYCC|RCR|RSCD?|SCC|FICON|CLSD|OTS|WET|DRY|\d+ PCT|[0-6] )/;
+/** The words between the runway of an instrument approach and the runway on which it ends. */
+const CIRCLING_LINK = /^(?:APCH )?(?:IN USE )?(?:CIRCLE(?: TO)?|(?:,|AND|WITH|THEN) CIRCLE TO)(?: ARR(?: ON)?)?$/;
+
 /** Decides the use of each clause. An item of a list that no rule matches takes the use of its neighbour. */
 export function classifyClauses(clauses: RunwayClause[]): ClassifiedClause[] {
   const classified = clauses.map((clause) => ({ ...clause, use: applyRules(clause) }));
@@ -27,6 +32,7 @@ export function classifyClauses(clauses: RunwayClause[]): ClassifiedClause[] {
   for (const [index, clause] of [...classified.entries()].toReversed()) {
     const next = classified[index + 1];
     if (next && continuesList(next) && clause.after === next.before) clause.use ??= next.use;
+    if (next?.continuesSentence && isActive(next) && CIRCLING_LINK.test(clause.after)) clause.use = 'notInUse';
   }
   return classified;
 }
@@ -69,5 +75,10 @@ function applyRules(clause: RunwayClause): RunwayUse | null {
 function inheritFromPrevious(clause: RunwayClause, previous: ClassifiedClause | undefined): RunwayUse | null {
   if (!previous || !isActive(previous) || !endsStatement(clause) || SURFACE_REPORT.test(clause.after)) return null;
   const isLinked = continuesList(clause) || (clause.continuesSentence && DETAILED_LIST_LINK.test(clause.before));
-  return isLinked ? previous.use : null;
+  return isLinked || continuesListAfterFullStop(clause) ? previous.use : null;
+}
+
+/** `DEPG RWY 34L. RWY 35.`: a full stop can be a pause for the speech synthesiser. */
+function continuesListAfterFullStop({ afterLoneMention }: RunwayClause): boolean {
+  return afterLoneMention !== null && !RUNWAY_DESCRIPTION.test(afterLoneMention);
 }

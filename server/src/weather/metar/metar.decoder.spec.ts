@@ -106,6 +106,7 @@ describe('decodeMetar', () => {
     ['a trend without its space', 'BECMG0500 FG OVC001'],
     ['remarks', 'RMK FG OVC001'],
     ['a military forecast', 'Q1020 WHT 0500 FG OVC001'],
+    ['a military forecast after a failed pressure sensor', 'Q//// WHT 0500 FG OVC001'],
   ])('leaves %s out of the observation', (_name, ending) => {
     expect(decodeGroups(`9999 FEW040 ${ending}`)).toMatchObject({ category: 'VFR', weather: [] });
   });

@@ -12,6 +12,8 @@ import { decodeRunwayVisualRanges } from './runway-visual-range.js';
 const TREND_OR_REMARK_START = /^(?:RMK|NOSIG|TEMPO|BECM|INTER|PROB\d|FM\d{4})/;
 const TEMPERATURE_GROUP = /^(?<temperature>[M-]?\d\d)\/(?:(?<dewPoint>[M-]?\d\d)|\/{0,2}|M|XX)$/;
 const PRESSURE_GROUP = /^(?<unit>[QA])(?<value>\d{4})$/;
+/** Also matches the group of a failed pressure sensor. */
+const PRESSURE_POSITION = /^[QA][\d/]{4}$/;
 const RECENT_WEATHER_GROUP = /^RE(?<code>[A-Z]+)$/;
 
 const HECTOPASCALS_PER_HUNDREDTH_INHG = 0.338639;
@@ -19,7 +21,7 @@ const HECTOPASCALS_PER_HUNDREDTH_INHG = 0.338639;
 export function decodeMetar(source: Pick<MetarReport, 'icao' | 'raw' | 'observedAt'>): MetarReport {
   const groups = getObservationGroups(source.raw, source.icao);
   // Military stations append a forecast after the pressure, with no change indicator.
-  const conditionGroups = takeWhile(groups, (group) => !PRESSURE_GROUP.test(group));
+  const conditionGroups = takeWhile(groups, (group) => !PRESSURE_POSITION.test(group));
   const conditions = applyElements(UNKNOWN_CONDITIONS, decodeElements(conditionGroups));
   const [temperatures] = matchGroups(groups, TEMPERATURE_GROUP);
   return {
