@@ -33,8 +33,4 @@ export class AirportsService {
       .filter(({ distanceNm }) => distanceNm <= radiusNm)
       .sort((first, second) => first.distanceNm - second.distanceNm);
   }
-
-  findNearest(center: Coordinates, radiusNm: number): NearbyAirport | null {
-    return this.findWithin(center, radiusNm)[0] ?? null;
-  }
 }

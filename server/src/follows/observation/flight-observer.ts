@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { compact, limitAsync, uniq } from 'es-toolkit';
 import { AirportsService } from '../../airports/airports.service.js';
 import type { SlotFlight } from '../../schiphol/schiphol.schema.js';
+import { findAirfield } from '../../traffic/geometry/airport-proximity.js';
 import { ObservationService } from '../../traffic/observation.service.js';
 import type { AircraftPosition } from '../../traffic/traffic.schema.js';
 import type { Requester } from '../../traffic/repositories/adsb.gateway.js';
@@ -12,7 +13,6 @@ import type { FlightObservation } from './observation.js';
 import type { FlightSubject } from './subject.js';
 
 const MAX_CONCURRENT_ROUTE_LOOKUPS = 20;
-const AIRPORT_RADIUS_NM = 3;
 
 /** How the aircraft of one subject is looked up. */
 interface Lookup {
@@ -76,7 +76,7 @@ export class FlightObserver {
     requester: Requester,
   ): Promise<FlightObservation> {
     const { position, route, boardFlight } = await this.selectAircraft(lookup, positions ?? [], requester);
-    const airport = position?.onGround ? this.airports.findNearest(position, AIRPORT_RADIUS_NM)?.airport : null;
+    const airport = position?.onGround ? findAirfield(position, this.airports) : null;
     return {
       kind: 'flight',
       hasProviderAnswered: positions !== undefined,

@@ -73,4 +73,19 @@ describe('an airport follow', () => {
 
     expect(notifications).toMatchObject([{ body: 'Landing 18R. Departing 36L.' }]);
   });
+
+  it('notifies one change of landing runway that both split reports name in turn', () => {
+    const buildReport = (type: 'arrival' | 'departure', time: string, runway: string) =>
+      buildAtis(time, { type, arrivalRunways: [runway] });
+    const departureAtis = buildReport('departure', '11:55', '18R');
+    const atis = buildReport('arrival', '12:25', '06');
+
+    const { notifications } = evaluateSeries(buildAirportFollow(), {
+      '12:00': observeAirport({ atis: buildReport('arrival', '11:55', '18R'), departureAtis }),
+      '12:26': observeAirport({ atis, departureAtis }),
+      '12:30': observeAirport({ atis, departureAtis: buildReport('departure', '12:28', '06') }),
+    });
+
+    expect(notifications.map(({ body }) => body)).toEqual(['Landing 06. Departing 24.']);
+  });
 });

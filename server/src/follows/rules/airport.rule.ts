@@ -1,6 +1,6 @@
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
-import { compact, isEqual, union } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 import type { AtisReport } from '../../weather/atis/atis.schema.js';
 import type { MetarReport } from '../../weather/metar/metar.schema.js';
 import type { AirportBaseline, AtisBaseline, FollowEvent } from '../evaluation-state.js';
@@ -66,8 +66,10 @@ function advanceMetar(
   return { observedAtMs, category: report.category };
 }
 
+/** Split reports can each name the other's runways and change minutes apart, so the report of that use decides. */
 function listRunways({ atis, departureAtis }: AirportBaseline, use: 'arrivalRunways' | 'departureRunways'): string[] {
-  return union(atis?.[use] ?? [], departureAtis?.[use] ?? []).toSorted();
+  const reports = use === 'arrivalRunways' ? [atis, departureAtis] : [departureAtis, atis];
+  return reports.find((report) => report?.[use].length)?.[use].toSorted() ?? [];
 }
 
 function buildRunwayEvent(icao: string, previous: AirportBaseline, current: AirportBaseline): FollowEvent | null {

@@ -43,6 +43,12 @@ describe('a delay on the board', () => {
     expect(notifications).toHaveLength(count);
   });
 
+  it('stops repeating once the estimate is over 30 minutes in the past', () => {
+    const { notifications } = evaluateSeries(buildSlotFollow(), { '13:15': late, '13:51': late, '18:00': late });
+
+    expect(notifications).toHaveLength(1);
+  });
+
   it('is silent without the bell', () => {
     const { titles } = evaluateSeries(buildSlotFollow({ notifyDelay: false }), {
       '12:00': observeSlot(),

@@ -6,6 +6,8 @@ import { formatAmsterdamTime, formatDuration, getMinutesBetween } from '../time.
 import { isBoardFlightOver } from './board.rule.js';
 
 const REPEAT_INTERVAL_MS = minutesToMilliseconds(30);
+/** An estimate further in the past comes from a feed that has stopped, or from an aircraft that is out of reception. */
+const MAX_OVERDUE_MS = minutesToMilliseconds(30);
 
 export interface Delay {
   /** Negative when early. */
@@ -55,6 +57,7 @@ export function findDelayEvents(
   nowMs: number,
 ): FollowEvent[] {
   if (!follow.notifyDelay || !delay || delay.isFinal || delay.delayMin < follow.delayThresholdMin) return [];
+  if (nowMs - delay.expectedAtMs > MAX_OVERDUE_MS) return [];
   if (delayNotifiedAtMs !== null && nowMs - delayNotifiedAtMs < REPEAT_INTERVAL_MS) return [];
   return [
     {

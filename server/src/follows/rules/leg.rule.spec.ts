@@ -38,6 +38,24 @@ describe('a flight follow', () => {
     expect(notifications).toMatchObject([{ title: 'DL9350 has taken off', body: 'On its way to AMS.' }]);
   });
 
+  it('does not announce a takeoff for a flight that enters reception in cruise', () => {
+    const { titles } = evaluateSeries(buildFlightFollow({ keyType: 'flightNumber', key: 'DL9350' }), {
+      '12:00': observeSilence(),
+      '15:00': observeAircraft('cruise', '15:00'),
+    });
+
+    expect(titles).toEqual(['DL9350 is in the air']);
+  });
+
+  it('does not date the takeoff by a position long after the last one on the ground', () => {
+    const { props } = evaluateSeries(follow, {
+      '12:00': observeAircraft('ground', '12:00'),
+      '12:50': observeAircraft('cruise', '12:50'),
+    });
+
+    expect(props).toMatchObject({ status: 'airborne', departureAtMs: null });
+  });
+
   it('observes the aircraft by its address once the flight number has found it', () => {
     const { last } = evaluateSeries(buildFlightFollow({ keyType: 'flightNumber', key: 'KL1002' }), {
       '12:00': observeAircraft('climb', '12:00'),

@@ -8,6 +8,8 @@ import { getBoardStatus } from './board.rule.js';
 
 export const SCHIPHOL_CODE = 'AMS';
 const MIN_TURNAROUND_MS = minutesToMilliseconds(20);
+/** After a longer gap since the last ground position, the first airborne position does not date the takeoff. */
+const MAX_TAKEOFF_GAP_MS = minutesToMilliseconds(6);
 
 const UNOBSERVED_LEG: LegState = {
   stage: 'unobserved',
@@ -30,7 +32,7 @@ export function advanceLeg(previous: LegState | null, observation: FlightObserva
 
   const { position, boardFlight } = observation;
   const advancedLeg =
-    position && isNewerPosition(position, leg)
+    position && getGapMs(leg, position) > 0
       ? applyPosition(leg, position, observation)
       : applySilence(leg, observation, nowMs);
   return boardFlight && getBoardStatus(boardFlight) === 'landed'
@@ -45,13 +47,7 @@ export function findLegEvents(previous: LegState | null, leg: LegState, flightNa
   const atAirport = leg.landingAirport ? ` at ${leg.landingAirport}` : '';
   switch (leg.stage) {
     case 'airborne':
-      return [
-        {
-          kind: 'takeoff',
-          title: `${flightName} has taken off`,
-          sentence: leg.route ? `On its way to ${leg.route.destination}.` : 'It is airborne.',
-        },
-      ];
+      return [buildTakeoffEvent(leg, flightName)];
     case 'landed':
       return [{ kind: 'landing', title: `${flightName} has landed`, sentence: `It is on the ground${atAirport}.` }];
     case 'probablyLanded':
@@ -67,8 +63,19 @@ export function findLegEvents(previous: LegState | null, leg: LegState, flightNa
   }
 }
 
-function isNewerPosition(position: AircraftPosition, leg: LegState): boolean {
-  return !leg.position || Date.parse(position.seenAt) > Date.parse(leg.position.seenAt);
+/** A flight that enters reception in cruise or descent can have taken off hours earlier. */
+function buildTakeoffEvent({ offAtMs, phase, route }: LegState, flightName: string): FollowEvent {
+  const isDeparting = offAtMs !== null || phase?.phase === 'climb';
+  const fallbackSentence = isDeparting ? 'It is airborne.' : 'Its takeoff was not received.';
+  return {
+    kind: 'takeoff',
+    title: isDeparting ? `${flightName} has taken off` : `${flightName} is in the air`,
+    sentence: route ? `On its way to ${route.destination}.` : fallbackSentence,
+  };
+}
+
+function getGapMs({ position: lastPosition }: LegState, position: AircraftPosition): number {
+  return lastPosition ? Date.parse(position.seenAt) - Date.parse(lastPosition.seenAt) : Infinity;
 }
 
 function applyPosition(leg: LegState, position: AircraftPosition, observation: FlightObservation): LegState {
@@ -83,7 +90,7 @@ function applyPosition(leg: LegState, position: AircraftPosition, observation: F
   };
   if (leg.stage !== 'airborne') {
     if (phase.phase === 'ground' || phase.phase === 'landed') return { ...movedLeg, stage: 'waiting' };
-    const isTakeoffSeen = leg.position !== null || phase.phase === 'takeoff';
+    const isTakeoffSeen = getGapMs(leg, position) <= MAX_TAKEOFF_GAP_MS || phase.phase === 'takeoff';
     return { ...movedLeg, stage: 'airborne', offAtMs: isTakeoffSeen ? phase.sinceMs : null };
   }
 
@@ -98,10 +105,9 @@ function applyPosition(leg: LegState, position: AircraftPosition, observation: F
 }
 
 /** Another callsign after a long gap means that the landing and the turnaround were not received. */
-function isOnNextLeg({ stage, position: lastPosition }: LegState, position: AircraftPosition): boolean {
-  if (stage !== 'airborne' || !lastPosition?.callsign || !position.callsign) return false;
-  const gapMs = Date.parse(position.seenAt) - Date.parse(lastPosition.seenAt);
-  return gapMs >= MIN_TURNAROUND_MS && position.callsign !== lastPosition.callsign;
+function isOnNextLeg(leg: LegState, position: AircraftPosition): boolean {
+  if (leg.stage !== 'airborne' || !leg.position?.callsign || !position.callsign) return false;
+  return getGapMs(leg, position) >= MIN_TURNAROUND_MS && position.callsign !== leg.position.callsign;
 }
 
 function applySilence(leg: LegState, observation: FlightObservation, nowMs: number): LegState {
