@@ -15,5 +15,5 @@ COPY --from=build /app/dist dist
 USER node
 EXPOSE 3000
 HEALTHCHECK CMD ["node", "--eval", "fetch(`http://127.0.0.1:${process.env.PORT}/health`).then((response) => process.exit(response.ok ? 0 : 1))"]
-# The default young generation adds about 120 MB of resident memory on a large host.
-CMD ["node", "--max-semi-space-size=16", "dist/main.js"]
+# The heap limits of `npm start`. The defaults double the resident memory on a large host.
+CMD ["node", "--max-semi-space-size=16", "--max-old-space-size=768", "dist/main.js"]

@@ -11,6 +11,7 @@ import { createApiError } from './common/api-error.js';
 import { ApiExceptionFilter } from './common/api-exception.filter.js';
 import { addRequestLog, PinoLoggerService } from './common/logging.js';
 import { RequestValidationPipe } from './common/request-validation.pipe.js';
+import { skipCompression } from './common/serialized-json.js';
 import { serverConfig } from './server.config.js';
 
 const BODY_LIMIT_BYTES = 256 * 1024;
@@ -41,6 +42,7 @@ export async function createApp(
   addRequestLog(adapter.getInstance(), logger);
   app.useGlobalPipes(new RequestValidationPipe());
   app.useGlobalFilters(new ApiExceptionFilter());
+  adapter.getInstance().addHook('onRoute', skipCompression);
   await app.register(fastifyCompress, { encodings: ['br', 'gzip'], globalDecompression: false });
   if (config.corsOrigins.length > 0) enableCors(app, config.corsOrigins);
   if (config.rateLimitPerMinute > 0) await enableRateLimit(app, config.rateLimitPerMinute);

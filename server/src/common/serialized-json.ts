@@ -1,5 +1,6 @@
 import { HttpStatus } from '@nestjs/common';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import { RouteConfig } from '@nestjs/platform-fastify';
+import type { FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import { hash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 
@@ -13,6 +14,16 @@ export interface SerializedJson {
   gzipBody: Buffer;
   /** Quoted, without the weak prefix. */
   entityTag: string;
+}
+
+/** Marks a route that answers with `sendSerializedJson`. */
+export function Precompressed(): MethodDecorator {
+  return RouteConfig({ isPrecompressed: true });
+}
+
+/** An `onRoute` hook that spares `Precompressed` routes the hooks of @fastify/compress, which Nest has no option for. */
+export function skipCompression(route: RouteOptions): void {
+  if (route.config && 'isPrecompressed' in route.config) route.compress = false;
 }
 
 export function serializeJson(value: unknown): SerializedJson {

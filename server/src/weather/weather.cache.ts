@@ -1,23 +1,18 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { isEqual } from 'es-toolkit';
-import { LRUCache } from 'lru-cache';
 import { setImmediate } from 'node:timers/promises';
 import type { Airport } from '../airports/airport.js';
 import { logUnexpectedError } from '../common/logging.js';
 import { type SerializedJson, serializeJson } from '../common/serialized-json.js';
 import { decodeAirportWeather } from './decode-airport-weather.js';
 import { type RawWeather, WeatherFeeds } from './feeds/weather-feeds.js';
-import type { AirportWeather } from './weather.schema.js';
 
-/** More than the number of airports that report. */
-const MAX_AIRPORT_COUNT = 6000;
 /** How long the update after a poll may run before it lets requests through. */
 const UPDATE_TIME_SLICE_MS = 0.5;
 
 interface WeatherEntry {
   airport: Airport;
   rawWeather: RawWeather;
-  weather: AirportWeather;
   json: SerializedJson;
 }
 
@@ -28,27 +23,27 @@ interface WeatherEntry {
 @Injectable()
 export class WeatherCache {
   private readonly logger = new Logger(WeatherCache.name);
-  private readonly entries = new LRUCache<string, WeatherEntry>({ max: MAX_AIRPORT_COUNT });
+  /** Bounded by the airport table. */
+  private readonly entries = new Map<string, WeatherEntry>();
 
   constructor(private readonly feeds: WeatherFeeds) {
     feeds.onPolled(() => this.updateEntries());
   }
 
-  async getEntry(airport: Airport): Promise<WeatherEntry> {
+  async getJson(airport: Airport): Promise<SerializedJson> {
     if (!this.entries.has(airport.icao)) await this.feeds.waitForFirstPolls(airport);
-    return this.entries.get(airport.icao) ?? this.storeEntry(airport, this.feeds.getRawWeather(airport));
+    return (this.entries.get(airport.icao) ?? this.storeEntry(airport, this.feeds.getRawWeather(airport))).json;
   }
 
   private storeEntry(airport: Airport, rawWeather: RawWeather): WeatherEntry {
-    const weather = decodeAirportWeather(rawWeather);
-    const entry = { airport, rawWeather, weather, json: serializeJson(weather) };
+    const entry = { airport, rawWeather, json: serializeJson(decodeAirportWeather(rawWeather)) };
     this.entries.set(airport.icao, entry);
     return entry;
   }
 
   private async updateEntries(): Promise<void> {
     let sliceEndMs = 0;
-    for (const icao of Array.from(this.entries.keys())) {
+    for (const icao of this.entries.keys()) {
       if (performance.now() >= sliceEndMs) {
         await setImmediate();
         sliceEndMs = performance.now() + UPDATE_TIME_SLICE_MS;
@@ -58,7 +53,7 @@ export class WeatherCache {
   }
 
   private updateEntry(icao: string): void {
-    const entry = this.entries.peek(icao);
+    const entry = this.entries.get(icao);
     if (!entry) return;
     try {
       const rawWeather = this.feeds.getRawWeather(entry.airport);

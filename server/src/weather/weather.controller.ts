@@ -3,7 +3,7 @@ import { ApiOkResponse, ApiOperation, ApiResponse } from '@nestjs/swagger';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { icaoSchema } from '../common/icao.schema.js';
 import { ErrorResponses, JsonResponse } from '../common/json-response.decorator.js';
-import { sendSerializedJson } from '../common/serialized-json.js';
+import { Precompressed, sendSerializedJson } from '../common/serialized-json.js';
 import { airportWeatherSchema, type WeatherStations, weatherStationsSchema } from './weather.schema.js';
 import { WeatherService } from './weather.service.js';
 
@@ -12,6 +12,7 @@ export class WeatherController {
   constructor(private readonly service: WeatherService) {}
 
   @Get('airport/:icao/weather')
+  @Precompressed()
   @ApiOperation({ summary: 'The latest ATIS, METAR and TAF of an airport' })
   @ApiOkResponse({ standardSchema: airportWeatherSchema })
   @ApiResponse({ status: HttpStatus.NOT_MODIFIED, description: 'If-None-Match names the current ETag' })

@@ -26,13 +26,15 @@ export class WeatherService {
   /** Returns the decoded reports, from memory. A code outside the airport table has none. */
   async getWeather(icao: string): Promise<AirportWeather> {
     const airport = this.airports.findByIcao(icao);
-    return airport ? (await this.cache.getEntry(airport)).weather : NO_WEATHER;
+    if (!airport) return NO_WEATHER;
+    const { body } = await this.cache.getJson(airport);
+    return JSON.parse(body.toString()) as AirportWeather;
   }
 
-  async getSerializedWeather(icao: string): Promise<SerializedJson> {
+  getSerializedWeather(icao: string): Promise<SerializedJson> {
     const airport = this.airports.findByIcao(icao);
     if (!airport) throw new ParameterException(HttpStatus.NOT_FOUND, 'icao', `no airport has the code ${icao}`);
-    return (await this.cache.getEntry(airport)).json;
+    return this.cache.getJson(airport);
   }
 
   /** Returns the QNH of a METAR of the last 3 hours. It does not wait for the first poll. */

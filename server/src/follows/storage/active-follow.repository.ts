@@ -6,7 +6,8 @@ import type { DeviceTable, FollowTable, Tables } from '../../database/tables.js'
 import type { PushEnvironment } from '../../push/push-sender.js';
 import type { FollowKind, FollowState } from '../follow.schema.js';
 
-const PAGE_SIZE = 500;
+/** A larger page outlives the young generation of the heap, which raises the resident memory. */
+const PAGE_SIZE = 200;
 /** Spares a device whose registration commits while the cleanup runs. */
 const EMPTY_DEVICE_GRACE_MS = minutesToMilliseconds(1);
 
@@ -79,16 +80,11 @@ export class ActiveFollowRepository {
     if (updates.length === 0) return new Set();
     const { rows } = await sql<{ row_id: string }>`
       update follow
-      set state = new.state, state_updated_at = new.updated_at, subject_key = new.subject_key, is_finished = new.is_finished
-      from unnest(
-        ${updates.map(({ rowId }) => rowId)}::bigint[],
-        ${updates.map(({ expectedUpdatedAt }) => expectedUpdatedAt)}::timestamptz[],
-        ${updates.map(({ state }) => state.value)}::text[],
-        ${updates.map(({ state }) => state.updatedAt)}::timestamptz[],
-        ${updates.map(({ subjectKey }) => subjectKey)}::text[],
-        ${updates.map(({ isFinished }) => isFinished)}::boolean[]
-      ) as new (row_id, expected_updated_at, state, updated_at, subject_key, is_finished)
-      where follow.row_id = new.row_id and follow.state_updated_at is not distinct from new.expected_updated_at
+      set state = new.value, state_updated_at = new."updatedAt", subject_key = new."subjectKey", is_finished = new."isFinished"
+      from json_to_recordset(${JSON.stringify(updates.map(({ state, ...update }) => ({ ...update, ...state })))}) as new (
+        "rowId" bigint, "expectedUpdatedAt" timestamptz, value text, "updatedAt" timestamptz, "subjectKey" text, "isFinished" boolean
+      )
+      where follow.row_id = new."rowId" and follow.state_updated_at is not distinct from new."expectedUpdatedAt"
       returning follow.row_id
     `.execute(this.database.kysely);
     return new Set(rows.map((row) => row.row_id));
@@ -98,16 +94,12 @@ export class ActiveFollowRepository {
     if (updates.length === 0) return;
     await sql`
       update follow
-      set activity_token = new.token, activity_started_at = new.started_at,
+      set activity_token = new.token, activity_started_at = new."startedAt",
         card_signature = new.signature, card_pushed_at = ${new Date(nowMs)}
-      from unnest(
-        ${updates.map(({ rowId }) => rowId)}::bigint[],
-        ${updates.map(({ expectedToken }) => expectedToken)}::text[],
-        ${updates.map(({ token }) => token)}::text[],
-        ${updates.map(({ startedAt }) => startedAt)}::timestamptz[],
-        ${updates.map(({ signature }) => signature)}::text[]
-      ) as new (row_id, expected_token, token, started_at, signature)
-      where follow.row_id = new.row_id and follow.activity_token = new.expected_token
+      from json_to_recordset(${JSON.stringify(updates)}) as new (
+        "rowId" bigint, "expectedToken" text, token text, "startedAt" timestamptz, signature text
+      )
+      where follow.row_id = new."rowId" and follow.activity_token = new."expectedToken"
     `.execute(this.database.kysely);
   }
 

@@ -10,8 +10,9 @@ import { logUnexpectedError } from '../../common/logging.js';
 import { DatabaseService } from '../../database/database.service.js';
 import { type PushEnvironment, PushSender } from '../../push/push-sender.js';
 import type { FollowKind } from '../follow.schema.js';
+import type { Observation } from '../observation/observation.js';
 import { SubjectObserver } from '../observation/subject-observer.js';
-import { ActiveFollowRepository } from '../storage/active-follow.repository.js';
+import { ActiveFollowRepository, type ActiveFollowRow } from '../storage/active-follow.repository.js';
 import { PageProcessor } from './page-processor.js';
 import { WorkerLock } from './worker-lock.js';
 import { workerConfig } from './worker.config.js';
@@ -21,6 +22,8 @@ const KINDS: FollowKind[] = ['slot', 'flight', 'airport'];
 const ENVIRONMENTS: PushEnvironment[] = ['production', 'sandbox'];
 /** A timer can fire slightly early, which would put a cycle just before the minute. */
 const TIMER_MARGIN_MS = 20;
+/** One page is evaluated while the others wait for PostgreSQL or APNs. */
+const MAX_CONCURRENT_PAGES = 3;
 
 /** Evaluates every stored follow once per cycle, on the one replica that holds the lock. */
 @Injectable()
@@ -44,7 +47,7 @@ export class FollowWorker implements OnApplicationBootstrap, BeforeApplicationSh
     this.scheduleCycle();
   }
 
-  /** Finishes the page in progress, so that what was sent is also recorded. */
+  /** Finishes the pages in progress, so that what was sent is also recorded. */
   async beforeApplicationShutdown(): Promise<void> {
     this.isStopping = true;
     clearTimeout(this.timer);
@@ -78,12 +81,28 @@ export class FollowWorker implements OnApplicationBootstrap, BeforeApplicationSh
       const subjectKeys = await this.repository.listSubjectKeys({ kind, environments });
       if (subjectKeys.length === 0) continue;
       const observations = await this.observer.observe(subjectKeys, { priority: 'worker' });
-      for await (const rows of this.repository.readPages({ kind, environments })) {
-        await this.pageProcessor
-          .process(rows, observations)
-          .catch((error: unknown) => logUnexpectedError(this.logger, 'A page of follows failed', error));
+      await this.processPages(this.repository.readPages({ kind, environments }), observations);
+      if (this.isStopping) return;
+    }
+  }
+
+  private async processPages(
+    pages: AsyncIterable<ActiveFollowRow[]>,
+    observations: Map<string, Observation>,
+  ): Promise<void> {
+    const pagesInProgress: Promise<void>[] = [];
+    try {
+      for await (const rows of pages) {
+        if (pagesInProgress.length === MAX_CONCURRENT_PAGES) await pagesInProgress.shift();
         if (this.isStopping) return;
+        pagesInProgress.push(
+          this.pageProcessor
+            .process(rows, observations)
+            .catch((error: unknown) => logUnexpectedError(this.logger, 'A page of follows failed', error)),
+        );
       }
+    } finally {
+      await Promise.all(pagesInProgress);
     }
   }
 }
