@@ -34,7 +34,5 @@ export const airportSchema = z.object({
   runways: z.array(runwaySchema),
 });
 
-export type RunwayEnd = z.infer<typeof runwayEndSchema>;
 export type Runway = z.infer<typeof runwaySchema>;
 export type Airport = z.infer<typeof airportSchema>;
-export type AirportSize = Airport['size'];

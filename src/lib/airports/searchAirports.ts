@@ -6,7 +6,7 @@ import { SEARCH_INDEX } from './searchIndex.generated';
 import { CODES_TERMINATOR, GENERIC_WORDS, splitSearchWords } from './searchWords';
 
 export const MIN_QUERY_LENGTH = 2;
-export const MAX_QUERY_LENGTH = 80;
+const MAX_QUERY_LENGTH = 80;
 const MAX_RESULT_COUNT = 25;
 const IATA_LENGTH = 3;
 const ICAO_LENGTH = 4;
