@@ -12,31 +12,12 @@ import { createSimulatedBackgroundRefresh } from '../dev/background/simulatedBac
 import { createSimulatedLockScreen } from '../dev/lockScreen/simulatedLockScreen';
 import { createSimulatedNotifications } from '../dev/notifications/simulatedNotifications';
 import { createFakePushGateway } from '../dev/push/fakePushGateway';
+import { buildFlightCard } from './builders/cards';
 import { buildFollowState, buildNotification } from './builders/follows';
 import { createTestApi, TestResponse, type TestRoutes } from './createTestApi';
 import { createTestServices, TEST_PUSH_TOKEN } from './createTestServices';
 
-const CARD_PROPS: Omit<FlightCardProps, 'followId' | 'palette' | 'updatedAtMs'> = {
-  link: 'rampside://map?icao24=484a12&lat=52.1&lon=3.9&seenAt=2027-01-10T13%3A00%3A00Z',
-  title: 'KL1002',
-  subtitle: 'PH-BXA',
-  status: 'airborne',
-  statusLabel: 'Descent',
-  statusTone: 'accent',
-  gate: null,
-  origin: 'LHR',
-  destination: 'AMS',
-  departureAtMs: null,
-  arrivalAtMs: null,
-  isArrivalEstimated: true,
-  progress: 0.8,
-  detailLabel: 'Lands in about 12 min',
-  delayMin: 0,
-  delayLabel: 'On time',
-  delayTone: 'good',
-  lastSeenAtMs: null,
-  staleAtMs: null,
-};
+const CARD_LINK = 'rampside://map?icao24=484a12&lat=52.1&lon=3.9&seenAt=2027-01-10T13%3A00%3A00Z';
 
 /** Answers the follow routes for KL1002. A test changes its fields between syncs. */
 class FollowsServer {
@@ -78,10 +59,10 @@ class FollowsServer {
 
   private buildStatus({ id, kind, state }: Follow, palette: FlightCardProps['palette']): FollowStatus {
     const isDue = this.event !== null && Number(state?.value ?? 0) < 2;
-    const props = { ...CARD_PROPS, followId: id, palette, updatedAtMs: Date.now() };
+    const card = buildFlightCard({ followId: id, palette, link: CARD_LINK, updatedAtMs: Date.now() });
     return {
       id,
-      card: kind === 'airport' ? null : { name: 'FlightCard', props },
+      card: kind === 'airport' ? null : card,
       notification: isDue ? buildNotification(id, { ...this.event }) : null,
       state: buildFollowState(this.event ? 2 : 1),
       isEnded: this.isEnded,

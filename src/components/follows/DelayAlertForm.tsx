@@ -61,11 +61,7 @@ export function DelayAlertForm({ subject, basis, onDone }: DelayAlertFormProps):
               onChange={(arrivalMs) => setChosenArrivalAt(new Date(arrivalMs).toISOString())}
             />
           )}
-          <ThresholdRow
-            description="This late or more"
-            thresholdMin={delayThresholdMin}
-            onChange={setDelayThresholdMin}
-          />
+          <ThresholdRow title="Late by at least" thresholdMin={delayThresholdMin} onChange={setDelayThresholdMin} />
         </RowGroup>
       )}
       <Text variant="support">

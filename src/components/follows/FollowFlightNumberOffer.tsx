@@ -31,7 +31,7 @@ function OfferCard({ subject, onClose }: { subject: FollowSubject; onClose: () =
           <Text variant="support">
             {entry
               ? 'It waits on your Lock Screen and at the top of Airports, for up to 36 hours.'
-              : 'Follow it now, and get a notification when it takes off and lands.'}
+              : 'Follow it now to be told when it takes off and lands.'}
           </Text>
         </View>
         <IconButton icon={X} label="Dismiss offer" onPress={onClose} />

@@ -44,14 +44,14 @@ export function FollowRow({ entry }: { entry: FollowEntry }): ReactElement {
         </View>
         <View style={styles.texts}>
           <View style={styles.heading}>
-            <Text variant="strong" style={styles.title}>
-              {title}
-              {subtitle && <Text variant="support">{`  ${subtitle}`}</Text>}
-            </Text>
+            <View style={styles.names}>
+              <Text variant="strong">{title}</Text>
+              {subtitle && <Text variant="support">{subtitle}</Text>}
+            </View>
             {status && <Pill label={status.label} color={status.tone === 'neutral' ? 'secondary' : status.tone} />}
           </View>
           <Text variant="support">{detail}</Text>
-          {progress !== null && (
+          {progress !== null && progress > 0 && (
             <View style={styles.track}>
               <View style={[styles.progress, { width: `${progress * 100}%` }]} />
             </View>
@@ -89,7 +89,7 @@ const useStyles = createThemedStyles((colors) =>
       justifyContent: 'space-between',
       columnGap: SPACING.sm,
     },
-    title: { flexShrink: 1 },
+    names: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
     track: { height: 4, marginVertical: SPACING.xs, borderRadius: RADIUS.pill, backgroundColor: colors.border },
     progress: { height: '100%', borderRadius: RADIUS.pill, backgroundColor: colors.accent },
   }),

@@ -33,7 +33,12 @@ export function NotificationsSection(): ReactElement {
             description="While the app is closed, your follows are checked only now and then. Rampside keeps trying to restore prompt alerts."
           />
         )}
-        <ThresholdRow description="For new bells" thresholdMin={thresholdMin} onChange={setDefaultThreshold} />
+        <ThresholdRow
+          title="Delay threshold"
+          description="For new bells"
+          thresholdMin={thresholdMin}
+          onChange={setDefaultThreshold}
+        />
       </RowGroup>
     </>
   );

@@ -9,6 +9,7 @@ import { getDelayOptions } from '@/lib/follows/followEntry';
 import { getSlotSubject, isFlightOver } from '@/lib/follows/subjects';
 import type { SlotFlight } from '@/services/api/generated';
 import { playSelectionHaptic } from '@/services/haptics';
+import { useDeliveryStore } from '@/stores/follows/deliveryStore';
 import { useFollowStore } from '@/stores/follows/followStore';
 import { showToast } from '@/stores/toastStore';
 import { DelayAlertForm } from './DelayAlertForm';
@@ -25,8 +26,10 @@ export function SlotBell({ flight, variant }: { flight: SlotFlight; variant: 'ro
     if (isFlightOver(flight)) return showToast({ message: `${flight.flightNo} has no more delays to report` });
     const delayThresholdMin = useFollowStore.getState().defaultThresholdMin;
     if (!(await enable({ notifyDelay: true, delayThresholdMin }))) return;
+    // Without the permission, the board's notice says that nothing will arrive.
+    if (useDeliveryStore.getState().permission !== 'granted') return;
     showToast({
-      message: `Alerts on for ${flight.flightNo}, from ${delayThresholdMin} min late`,
+      message: `${flight.flightNo} alerts from ${delayThresholdMin} min late`,
       action: { label: 'Change', onPress: () => setEditedFlight(flight) },
     });
   }

@@ -4,14 +4,15 @@ import { Stepper } from '@/components/ui/Stepper';
 import { DELAY_THRESHOLD_RANGE_MIN } from '@/stores/follows/followStore';
 
 interface ThresholdRowProps {
-  description: string;
+  title: string;
+  description?: string;
   thresholdMin: number;
   onChange: (thresholdMin: number) => void;
 }
 
-export function ThresholdRow({ description, thresholdMin, onChange }: ThresholdRowProps): ReactElement {
+export function ThresholdRow({ title, description, thresholdMin, onChange }: ThresholdRowProps): ReactElement {
   return (
-    <ListRow title="Delay threshold" description={description}>
+    <ListRow title={title} description={description}>
       <Stepper
         label="delay threshold"
         range={DELAY_THRESHOLD_RANGE_MIN}

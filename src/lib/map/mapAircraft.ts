@@ -26,22 +26,29 @@ export function getAircraftName({ callsign, registration }: Pick<MapAircraft, 'c
   return callsign ?? registration ?? 'Unidentified aircraft';
 }
 
-function hasIdentity({ registration, callsign }: MapAircraft): boolean {
-  return registration !== null || callsign !== null;
-}
+/** A position from a link or a follow lacks altitude, speed and track. It replaces a full one only when this much newer. */
+const BARE_POSITION_PENALTY_MS = 30_000;
 
-function getSeenAtMs({ seenAt }: MapAircraft): number {
-  return seenAt === null ? 0 : Date.parse(seenAt);
+function getRankMs({ seenAt, altFt, gsKt, trackDeg }: MapAircraft): number {
+  if (seenAt === null) return 0;
+  const isBare = altFt === null && gsKt === null && trackDeg === null;
+  return Date.parse(seenAt) - (isBare ? BARE_POSITION_PENALTY_MS : 0);
 }
 
 /**
- * Returns the most recent of several positions of one aircraft; the earlier element wins a tie. A position from a link
- * has no registration, callsign or type, so those come from the others.
+ * Returns the most recent of several positions of one aircraft; the earlier element wins a tie. A registration,
+ * callsign or type that it lacks comes from the others.
  */
 export function combinePositions(candidates: readonly (MapAircraft | null | undefined)[]): MapAircraft | null {
   const positions = compact(candidates);
-  const newest = maxBy(positions, getSeenAtMs);
+  const newest = maxBy(positions, getRankMs);
   if (!newest) return null;
-  const { registration, callsign, type } = [newest, ...positions].find(hasIdentity) ?? newest;
-  return { ...newest, registration, callsign, type };
+  const findValue = (field: 'registration' | 'callsign' | 'type'): string | null =>
+    [newest, ...positions].find((position) => position[field] !== null)?.[field] ?? null;
+  return {
+    ...newest,
+    registration: findValue('registration'),
+    callsign: findValue('callsign'),
+    type: findValue('type'),
+  };
 }

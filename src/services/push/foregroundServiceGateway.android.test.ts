@@ -1,3 +1,4 @@
+import { fakeNotifyKit } from '../../../test/fakeNotifyKit';
 import { AppState } from 'react-native';
 import notifee from 'react-native-notify-kit';
 import { getAirportSubject } from '@/lib/follows/subjects';
@@ -10,27 +11,13 @@ import { seedFollow } from '../../../test/builders/follows';
 import { createFollowsServer } from '../../../test/createFollowsServer';
 import { createForegroundServiceGateway } from './foregroundServiceGateway';
 
-jest.mock('react-native-notify-kit', () => ({
-  ...jest.requireActual('react-native-notify-kit/dist/types/NotificationAndroid'),
-  __esModule: true,
-  default: {
-    onBackgroundEvent: jest.fn(),
-    onForegroundEvent: jest.fn(),
-    registerForegroundService: jest.fn(),
-    stopForegroundService: jest.fn(),
-    createChannel: jest.fn(),
-    displayNotification: jest.fn(),
-    cancelNotification: jest.fn(),
-  },
-}));
-
-const [[emitBackgroundEvent]] = notifee.onBackgroundEvent.mock.calls;
 let server, services, stopScheduler;
 
 beforeEach(() => {
   jest.useFakeTimers();
-  jest.clearAllMocks();
-  notifee.displayNotification.mockResolvedValue('following');
+  jest.spyOn(notifee, 'displayNotification');
+  jest.spyOn(notifee, 'registerForegroundService');
+  jest.spyOn(notifee, 'stopForegroundService').mockResolvedValue();
   AppState.currentState = 'active';
   ({ server, services } = createFollowsServer());
   services.pushGateway = createForegroundServiceGateway();
@@ -39,6 +26,9 @@ beforeEach(() => {
 
 afterEach(() => {
   stopScheduler();
+  fakeNotifyKit.reset();
+  notifee.displayNotification.mockRestore();
+  jest.clearAllMocks();
   jest.useRealTimers();
 });
 
@@ -52,12 +42,15 @@ async function followAndLeaveApp(options, subject) {
   return id;
 }
 
-const emitTimeout = () => emitBackgroundEvent({ type: 9, detail: {} });
+async function emitTimeout() {
+  fakeNotifyKit.emit({ type: 9, detail: {} });
+  await jest.advanceTimersByTimeAsync(0);
+}
 
 it('starts a data sync service for a bell alone', async () => {
   await followAndLeaveApp({ notifyDelay: true });
-  expect(listServiceStarts()).toMatchObject([
-    { title: 'Following 1 flight', android: { foregroundServiceTypes: [1] } },
+  expect([...fakeNotifyKit.displayed.values()]).toMatchObject([
+    { title: 'Following 1 flight', android: { asForegroundService: true, foregroundServiceTypes: [1] } },
   ]);
 });
 
@@ -106,7 +99,7 @@ describe('after the service timeout', () => {
   it('tells the user of a bell alone', async () => {
     await followAndLeaveApp({ notifyDelay: true });
     await emitTimeout();
-    expect(listDisplayed().at(-1).title).toBe('Alerts may be late');
+    expect(fakeNotifyKit.displayed.get('following-timeout').title).toBe('Alerts may be late');
   });
 
   it('does not start the service from the background', async () => {
