@@ -40,6 +40,12 @@ describe('GET /traffic', () => {
     ]);
   });
 
+  it("sends the operator's contact in the User-Agent", async () => {
+    const { app, upstream } = await startTrafficApp({ env: { ADSB_CONTACT: '+https://example.com' } });
+    await app.inject(SCHIPHOL_URL);
+    expect(upstream.requests[0]?.headers['user-agent']).toBe('Rampside/1.0 (+https://example.com)');
+  });
+
   it('has new positions for the next poll', async () => {
     const { app } = await startTrafficApp({ aircraft });
     await app.inject(SCHIPHOL_URL);

@@ -14,6 +14,12 @@ export const trafficConfig = defineConfig(
       // Unset means the address of the provider; empty turns the source off.
       ADSB_BASE_URL: z.undefined().or(urlVariable()).optional(),
       ADSB_API_KEY: textVariable(),
+      ADSB_CONTACT: textVariable().pipe(
+        z
+          .string()
+          .regex(/^[ -~]+$/, 'expected printable ASCII')
+          .nullable(),
+      ),
       ADSB_REQUESTS_PER_MINUTE: integerVariable(0),
       ADSB_REQUESTS_PER_DAY: integerVariable(0),
       ADSB_HISTORY_DAYS: integerVariable(7, { min: 1, max: 90 }),
@@ -25,6 +31,7 @@ export const trafficConfig = defineConfig(
         provider,
         adsbBaseUrl: env.ADSB_BASE_URL === undefined ? provider.baseUrl : env.ADSB_BASE_URL,
         apiKey: env.ADSB_API_KEY,
+        contact: env.ADSB_CONTACT,
         quota: {
           requestsPerMinute: env.ADSB_REQUESTS_PER_MINUTE || provider.freeQuota.requestsPerMinute,
           requestsPerDay: env.ADSB_REQUESTS_PER_DAY || provider.freeQuota.requestsPerDay,

@@ -6,11 +6,11 @@ import { gunzip } from 'node:zlib';
 import type { z } from 'zod';
 import { UpstreamError } from './upstream-error.js';
 
-const USER_AGENT = 'Rampside/1.0';
+export const USER_AGENT = 'Rampside/1.0';
 const MAX_REDIRECT_COUNT = 3;
 const gunzipAsync = promisify(gunzip);
 
-export interface UpstreamLimits {
+interface UpstreamLimits {
   /** For the whole exchange, body included. */
   timeoutMs: number;
   /** Applies to the body both before and after decompression. */

@@ -1,5 +1,5 @@
 import { HttpStatus } from '@nestjs/common';
-import { parseJsonBody, UpstreamClient } from '../../upstream/upstream-client.js';
+import { parseJsonBody, UpstreamClient, USER_AGENT } from '../../upstream/upstream-client.js';
 import type { AircraftPosition, TrafficSourceInfo } from '../traffic.schema.js';
 import type { AdsbSource, Circle, LookupField, Trace } from '../traffic.sources.js';
 import type { AdsbProvider } from './adsb-providers.js';
@@ -12,6 +12,8 @@ interface ReadsbOptions {
   provider: AdsbProvider;
   baseUrl: string;
   apiKey: string | null;
+  /** The operator's web or mail address, which adsb.lol expects in the `User-Agent`. */
+  contact: string | null;
   quota: AdsbSource['quota'];
   historyDays: number;
   timeoutMs: number;
@@ -27,13 +29,16 @@ export class ReadsbSource implements AdsbSource {
   private readonly headers: Record<string, string>;
   private readonly client: UpstreamClient;
 
-  constructor({ provider, baseUrl, apiKey, quota, historyDays, timeoutMs }: ReadsbOptions) {
+  constructor({ provider, baseUrl, apiKey, contact, quota, historyDays, timeoutMs }: ReadsbOptions) {
     this.info = { ...provider.attribution, historyDays };
     this.quota = quota;
     this.batchSize = provider.batchSize;
     this.provider = provider;
     this.baseUrl = baseUrl;
-    this.headers = apiKey ? { 'X-API-Key': apiKey } : {};
+    this.headers = {
+      ...(apiKey && { 'X-API-Key': apiKey }),
+      ...(contact && { 'User-Agent': `${USER_AGENT} (${contact})` }),
+    };
     this.client = new UpstreamClient({ timeoutMs, maxBytes: MAX_BODY_BYTES });
   }
 
