@@ -10,6 +10,7 @@ describe('runways in use', () => {
     ['SIMUL APCHS IN USE VIS 9L, VIS 10.', '09L 10', ''],
     ['SIMUL DEPS IN USE, EXPECT 2C, 31.', '', '02C 31'],
     ['RUNWAYS 11 AND 20 IN USE.', '11 20', '11 20'],
+    ['RWY 11 AND RWY 20 ARE THE ACTIVE RWYS.', '11 20', '11 20'],
     ['DEPG RWYS 7L FULL LENGTH AND 7R AT KILO.', '', '07L 07R'],
     ['DEPG RWY 12, TWR FREQ 119.1, RWY 21.', '', '12 21'],
     ['DEPARTING RUNWAY 2 1 LEFT, RY3.', '', '21L 03'],

@@ -15,7 +15,7 @@ const CLOCK_TIME = String.raw`(?:TIME )?(?:\d{4}(?:Z|UTC)?|\d\d : \d\dZ?)\b(?! (
 const HAS_APPROACH = new RegExp(String.raw`\b${APPROACH_WORD}\b`);
 const IS_ANNOUNCED = new RegExp(String.raw`\b(?:EXP|${IN_USE})\b`);
 const IN_USE_AFTER = new RegExp(
-  String.raw`^(?:, )*${APPROACH_PHRASE}(?:, )*(?:IS |ARE |NOW )?(?:${IN_USE}|IN OPS|SINGLE RWY OPS)\b`,
+  String.raw`^(?:, )*${APPROACH_PHRASE}(?:, )*(?:IS |ARE |NOW )?(?:${IN_USE}|IN OPS|SINGLE RWY OPS|(?:THE )?ACTIVE(?= RWY$|$))\b`,
 );
 
 export const CLOSURE_AFTER =
