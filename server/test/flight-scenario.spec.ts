@@ -2,8 +2,10 @@ import { describe, expect, it } from 'vitest';
 import { SimulatedFlightsModule } from '../dev/flights/simulated-flights.module.js';
 import type { SlotFlight } from '../src/schiphol/schiphol.schema.js';
 import { startApp } from './support/start-app.js';
+import { setCurrentTime } from './support/weather-providers.js';
 
 async function startSimulation() {
+  setCurrentTime();
   const { app } = await startApp({ sources: { traffic: SimulatedFlightsModule, schiphol: SimulatedFlightsModule } });
   const post = (path: string, payload: object = {}) =>
     app.inject({ method: 'POST', url: `/dev/scenario/${path}`, payload });

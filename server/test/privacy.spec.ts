@@ -5,12 +5,14 @@ import { createInjectOptions, SAMPLE_REQUESTS, SAMPLE_TOKEN } from './support/sa
 import { startApp } from './support/start-app.js';
 import { createTestDatabase, runQuery } from './support/test-database.js';
 import { startUpstreamServer } from './support/upstream-server.js';
+import { setCurrentTime } from './support/weather-providers.js';
 
 /** Reserved for documentation; it only labels injected requests. */
 const CLIENT_ADDRESS = '203.0.113.77';
 const PRIVATE_VALUES = [CLIENT_ADDRESS, 'KSEA', '52.2537', '4.7519', 'PH-BXA', '484a12'];
 
 async function runEveryRoute(options: Parameters<typeof startApp>[0]) {
+  setCurrentTime();
   const { app, logLines } = await startApp(options);
   const statuses = [];
   for (const request of SAMPLE_REQUESTS) {

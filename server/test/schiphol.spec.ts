@@ -4,7 +4,7 @@ import { BoardService } from '../src/schiphol/board/board.service.js';
 import { buildFlightRow, startPublicFlightsServer } from '../src/schiphol/public-flights/public-flights.fixture.js';
 import { buildCdmPage } from '../src/schiphol/schiphol.fixture.js';
 import { startApp } from './support/start-app.js';
-import { UPSTREAM_FAULTS } from './support/upstream-faults.js';
+import { setFault, UPSTREAM_FAULTS } from './support/upstream-faults.js';
 import { startUpstreamServer } from './support/upstream-server.js';
 
 const START_TIME = '2027-01-10T13:00:00.000Z';
@@ -21,7 +21,6 @@ async function startSchiphol(rows = [buildFlightRow()], env: Record<string, stri
       SCHIPHOL_CLIENT_SECRET: api.settings.clientSecret,
       SCHIPHOL_REQUESTS_PER_MINUTE: '600000',
       SCHIPHOL_CDM_URL: cdm.url,
-      UPSTREAM_TIMEOUT_MS: '1500',
       ...env,
     },
   });
@@ -109,7 +108,7 @@ describe('GET /schiphol/boards', () => {
 describe('a failing board feed', () => {
   it.each(UPSTREAM_FAULTS)('keeps the last board with its true age after $name', async (fault) => {
     const { api, boards, getFlights } = await startSchiphol();
-    api.server.fault = fault;
+    setFault(api.server, fault);
     vi.setSystemTime('2027-01-10T13:01Z');
 
     await boards.reload();
@@ -133,7 +132,7 @@ describe('a failing slot time source', () => {
   it.each(UPSTREAM_FAULTS)('keeps the last slot times with their true age after $name', async (fault) => {
     const { cdm, getFlights } = await startSchiphol();
     await getFlights();
-    cdm.fault = fault;
+    setFault(cdm, fault);
     vi.setSystemTime('2027-01-10T13:01Z');
 
     expect(await getFlights()).toMatchObject([{ tobt: '2027-01-10T13:11:00.000Z', slotFetchedAt: START_TIME }]);

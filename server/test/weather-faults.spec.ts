@@ -2,10 +2,9 @@ import { describe, expect, it } from 'vitest';
 import type { Health } from '../src/health/health.schema.js';
 import { buildRawAtis, buildRawMetar, buildRawTaf } from '../src/weather/weather.fixture.js';
 import type { AirportWeather } from '../src/weather/weather.schema.js';
-import { HANG, UPSTREAM_FAULTS } from './support/upstream-faults.js';
+import { HANG, setFault, UPSTREAM_FAULTS } from './support/upstream-faults.js';
 import { type FeedName, type PublishedReports, setCurrentTime, startWeatherApp } from './support/weather-providers.js';
 
-const ENV = { UPSTREAM_TIMEOUT_MS: '1500' };
 const TEN_MINUTES_LATER = '2027-01-10T12:40:00Z';
 
 const getAtisText = (weather: AirportWeather) => weather.atis?.text;
@@ -33,7 +32,7 @@ function buildReports(remark: string): PublishedReports {
 
 /** Completes one good poll of every feed; the providers then publish newer reports. */
 async function startAfterGoodPoll() {
-  const context = await startWeatherApp(buildReports('FIRST'), ENV);
+  const context = await startWeatherApp(buildReports('FIRST'));
   await Promise.all(FEEDS.map(({ icao }) => context.getWeather(icao)));
   Object.assign(context.published, buildReports('SECOND'));
   setCurrentTime(TEN_MINUTES_LATER);
@@ -45,7 +44,7 @@ describe.each(FEEDS)('the $feed feed', ({ feed, icao, getText }) => {
     const { app, providers, getWeather, pollFeed } = await startAfterGoodPoll();
     const lastGoodWeather = await getWeather(icao);
 
-    providers[feed].fault = fault;
+    setFault(providers[feed], fault);
     await pollFeed(feed);
 
     expect(await getWeather(icao)).toEqual(lastGoodWeather);
@@ -55,11 +54,11 @@ describe.each(FEEDS)('the $feed feed', ({ feed, icao, getText }) => {
   it('serves new reports again after every fault in turn', async () => {
     const { providers, getWeather, pollFeed } = await startAfterGoodPoll();
     for (const fault of UPSTREAM_FAULTS) {
-      providers[feed].fault = fault;
+      setFault(providers[feed], fault);
       await pollFeed(feed);
     }
 
-    providers[feed].fault = null;
+    setFault(providers[feed], null);
     await pollFeed(feed);
 
     expect(getText(await getWeather(icao))).toMatch(/SECOND$/);

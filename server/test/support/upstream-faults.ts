@@ -2,15 +2,27 @@ import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { gzipSync } from 'node:zlib';
 import { noop } from 'es-toolkit';
-import { sendReply, type UpstreamFault } from './upstream-server.js';
+import { vi } from 'vitest';
+import { sendReply, type UpstreamFault, type UpstreamServer } from './upstream-server.js';
 
 export const RETRY_AFTER_SECONDS = 900;
+const HANG_TIMEOUT_MS = 200;
+
+const createTimeoutSignal = AbortSignal.timeout.bind(AbortSignal);
 
 export const HANG: UpstreamFault = { name: 'a hang', respond: (response) => response.writeHead(200).flushHeaders() };
 export const SERVER_ERROR: UpstreamFault = {
   name: 'status 500',
   respond: (response) => sendReply(response, { status: 500, body: 'Internal Server Error' }),
 };
+
+/** Sets or clears the fault of `server`. Requests time out early only during a hang, so a slow machine fails no other. */
+export function setFault(server: UpstreamServer, fault: UpstreamFault | null): void {
+  server.fault = fault;
+  vi.spyOn(AbortSignal, 'timeout').mockImplementation((timeoutMs) =>
+    createTimeoutSignal(fault === HANG ? HANG_TIMEOUT_MS : timeoutMs),
+  );
+}
 
 function* generateEndlessBody() {
   const chunk = Buffer.alloc(1024 * 1024, ' ');

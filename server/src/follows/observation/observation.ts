@@ -5,7 +5,7 @@ import type { AtisReport } from '../../weather/atis/atis.schema.js';
 import type { MetarReport } from '../../weather/metar/metar.schema.js';
 
 /** Functions of a position and the airport table; they do no I/O. */
-export type PhaseRules = Pick<ObservationService, 'advancePhase' | 'findProbableLanding'>;
+type PhaseRules = Pick<ObservationService, 'advancePhase' | 'findProbableLanding'>;
 
 export interface FlightObservation {
   kind: 'flight';

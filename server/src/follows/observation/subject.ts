@@ -10,7 +10,7 @@ export interface FlightSubject {
 }
 
 /** What has to be observed to evaluate a follow. Follows of the same thing have equal subjects. */
-export type Subject = FlightSubject | { kind: 'slot' | 'airport'; key: string };
+type Subject = FlightSubject | { kind: 'slot' | 'airport'; key: string };
 
 /** Returns the subject as JSON, which serves as a map key and as a column value. */
 export function getSubjectKey(follow: Follow, state: EvaluationState): string {

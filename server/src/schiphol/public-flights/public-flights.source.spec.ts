@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { describe, expect, it, vi } from 'vitest';
+import { setFault, UPSTREAM_FAULTS } from '../../../test/support/upstream-faults.js';
 import { buildFlightRow, startPublicFlightsServer } from './public-flights.fixture.js';
 import { PublicFlightsSource } from './public-flights.source.js';
 
@@ -143,6 +144,16 @@ describe('tokens', () => {
     const { source, state } = await startSource();
     await source.fetchScheduled(AFTERNOON);
     state.validToken = 'other';
+
+    expect(await source.fetchScheduled(AFTERNOON)).toHaveLength(1);
+  });
+
+  it.each(UPSTREAM_FAULTS)('obtains a token again after $name from the token endpoint', async (fault) => {
+    const { source, server } = await startSource();
+    setFault(server, fault);
+    await expect(source.fetchScheduled(AFTERNOON)).rejects.toMatchObject({ name: 'UpstreamError' });
+
+    setFault(server, null);
 
     expect(await source.fetchScheduled(AFTERNOON)).toHaveLength(1);
   });
