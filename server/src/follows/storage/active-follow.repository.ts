@@ -11,7 +11,7 @@ const PAGE_SIZE = 200;
 /** Spares a device whose registration commits while the cleanup runs. */
 const EMPTY_DEVICE_GRACE_MS = minutesToMilliseconds(1);
 
-export interface FollowFilter {
+interface FollowFilter {
   kind: FollowKind;
   environments: PushEnvironment[];
 }
