@@ -1,6 +1,11 @@
-import { tz } from '@date-fns/tz';
-import { format } from 'date-fns/format';
-import { formatLocalTime, formatZuluTime, MINUTE_MS, type Instant } from '@/lib/format/time';
+import {
+  formatLocalDate,
+  formatLocalTime,
+  formatZuluTime,
+  getMinuteDifference,
+  MINUTE_MS,
+  type Instant,
+} from '@/lib/format/time';
 import type { SlotFlight } from '@/services/api/generated';
 
 const SCHIPHOL_TIME_ZONE = 'Europe/Amsterdam';
@@ -21,7 +26,7 @@ export function formatSlotTime(instant: Instant, isUtc: boolean): string {
 
 /** "2027-01-10" in Amsterdam. */
 export function formatBoardDate(instant: Instant): string {
-  return format(instant, 'yyyy-MM-dd', { in: tz(SCHIPHOL_TIME_ZONE) });
+  return formatLocalDate(instant, SCHIPHOL_TIME_ZONE);
 }
 
 /** A flight id starts with the flight's scheduled date in Amsterdam. */
@@ -34,10 +39,9 @@ export function getExpectedTime(flight: SlotFlight): string {
   return flight.actual ?? flight.estimated ?? flight.scheduled;
 }
 
-/** Compares whole minutes, so that the delay agrees with the two times on screen. Negative when early. */
+/** Negative when early. */
 export function getDelayMin(flight: SlotFlight): number {
-  const toMinutes = (time: string): number => Math.floor(Date.parse(time) / MINUTE_MS);
-  return toMinutes(getExpectedTime(flight)) - toMinutes(flight.scheduled);
+  return getMinuteDifference(getExpectedTime(flight), flight.scheduled);
 }
 
 export function isBoardDataOld(fetchedAt: string, nowMs: number): boolean {

@@ -1,4 +1,4 @@
-import { tz } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 
 export const SECOND_MS = 1000;
@@ -9,9 +9,37 @@ export const DAY_MS = 24 * HOUR_MS;
 /** An ISO 8601 string or epoch milliseconds. */
 export type Instant = string | number;
 
-/** "14:07" in the IANA `timeZone`, or in the phone's zone without one. */
+/** Returns null when the phone's time zone database lacks `timeZone`, as older Android versions lack Europe/Kyiv. */
+export function findUtcOffsetMin(instant: Instant, timeZone: string): number | null {
+  const offsetMin = tzOffset(timeZone, new Date(instant));
+  return Number.isNaN(offsetMin) ? null : offsetMin;
+}
+
+function formatIsoWithOffset(instant: Instant, offsetMin: number): string {
+  return new Date(new Date(instant).getTime() + offsetMin * MINUTE_MS).toISOString();
+}
+
+/** "14:07" in the IANA `timeZone`, or in the phone's zone without one. "13:07Z" if the phone lacks `timeZone`. */
 export function formatLocalTime(instant: Instant, timeZone?: string): string {
-  return format(instant, 'HH:mm', timeZone === undefined ? undefined : { in: tz(timeZone) });
+  if (timeZone === undefined) return format(instant, 'HH:mm');
+  const offsetMin = findUtcOffsetMin(instant, timeZone);
+  return offsetMin === null ? formatZuluTime(instant) : formatIsoWithOffset(instant, offsetMin).slice(11, 16);
+}
+
+/** "14:07 local", or "13:07Z" if the phone lacks `timeZone`. */
+export function formatLabelledLocalTime(instant: Instant, timeZone: string): string {
+  const time = formatLocalTime(instant, timeZone);
+  return findUtcOffsetMin(instant, timeZone) === null ? time : `${time}\u00A0local`;
+}
+
+/** "2027-01-10" in the IANA `timeZone`, or in UTC if the phone lacks it. */
+export function formatLocalDate(instant: Instant, timeZone: string): string {
+  return formatIsoWithOffset(instant, findUtcOffsetMin(instant, timeZone) ?? 0).slice(0, 10);
+}
+
+/** Ignores seconds, so that the difference agrees with the two times on screen. */
+export function getMinuteDifference(laterTime: string, earlierTime: string): number {
+  return Math.floor(Date.parse(laterTime) / MINUTE_MS) - Math.floor(Date.parse(earlierTime) / MINUTE_MS);
 }
 
 /** "12:55Z" */

@@ -1,10 +1,16 @@
-import { tz } from '@date-fns/tz';
-import { format } from 'date-fns/format';
 import { compact } from 'es-toolkit';
 import type { Airport } from '@/lib/airports/airport';
 import { findAirport } from '@/lib/airports/airportTable';
 import { PHASE_LABELS } from '@/lib/format/phases';
-import { DAY_MS, formatDuration, formatLocalTime, formatZuluTime, MINUTE_MS } from '@/lib/format/time';
+import {
+  DAY_MS,
+  formatDuration,
+  formatLocalDate,
+  formatLocalTime,
+  formatZuluTime,
+  getMinuteDifference,
+  MINUTE_MS,
+} from '@/lib/format/time';
 import type { Leg } from '@/services/api/generated/types.gen';
 import { isLegFinished } from './mergeLegs';
 
@@ -26,7 +32,7 @@ function formatAirportTime(time: string, airport: Airport | null): string {
 }
 
 function formatAirportDate(time: string, airport: Airport | null): string {
-  return format(time, 'yyyy-MM-dd', { in: tz(airport?.timeZone ?? 'UTC') });
+  return formatLocalDate(time, airport?.timeZone ?? 'UTC');
 }
 
 /** The date at the airport of departure, or else at that of arrival, or else in UTC. */
@@ -63,10 +69,8 @@ export function describeArrival(leg: Leg): LegEndText {
   return { name: isLegFinished(leg) ? getAirportName(toIcao) : null, time };
 }
 
-/** The difference of the two times in whole minutes, so that it agrees with the times that are shown. */
 export function getAirborneTimeMs({ offAt, onAt, firstSeenAt, lastSeenAt }: Leg): number {
-  const toMinutes = (time: string): number => Math.floor(Date.parse(time) / MINUTE_MS);
-  return (toMinutes(onAt ?? lastSeenAt) - toMinutes(offAt ?? firstSeenAt)) * MINUTE_MS;
+  return getMinuteDifference(onAt ?? lastSeenAt, offAt ?? firstSeenAt) * MINUTE_MS;
 }
 
 export function formatLegDuration(leg: Leg): string {

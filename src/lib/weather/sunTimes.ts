@@ -1,7 +1,7 @@
-import { tzOffset } from '@date-fns/tz';
 import { getTimes } from 'suncalc';
 
 import type { Airport } from '../airports/airport';
+import { findUtcOffsetMin } from '../format/time';
 
 const OBSERVER_HEIGHT_M = 0;
 
@@ -17,8 +17,15 @@ export function getSunTimes(
   { lat, lon, timeZone }: Pick<Airport, 'lat' | 'lon' | 'timeZone'>,
   nowMs: number,
 ): SunTimes {
-  const now = new Date(nowMs);
-  const { sunrise, sunset, alwaysUp, alwaysDown } = getTimes(now, lat, lon, OBSERVER_HEIGHT_M, tzOffset(timeZone, now));
+  // Without an offset, `getTimes` uses the solar day.
+  const utcOffsetMin = findUtcOffsetMin(nowMs, timeZone) ?? undefined;
+  const { sunrise, sunset, alwaysUp, alwaysDown } = getTimes(
+    new Date(nowMs),
+    lat,
+    lon,
+    OBSERVER_HEIGHT_M,
+    utcOffsetMin,
+  );
   const times = { sunriseMs: sunrise?.getTime() ?? null, sunsetMs: sunset?.getTime() ?? null };
   if (alwaysUp) return { ...times, polarState: 'polarDay' };
   return { ...times, polarState: alwaysDown ? 'polarNight' : null };

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useUnits } from '@/hooks/useUnits';
-import { formatLocalTime } from '@/lib/format/time';
+import { formatLabelledLocalTime } from '@/lib/format/time';
 import { describeConditions } from '@/lib/weather/conditionsText';
 import { formatChangeLabel, formatForecastTime } from '@/lib/weather/forecastText';
 import { computeForecastWind, describeForecastWind, hasDifferentWind } from '@/lib/weather/forecastWind';
@@ -65,7 +65,7 @@ export function TafHourPanel({ hour, summary, onSelect }: TafHourPanelProps): Re
       <View style={styles.header}>
         <View aria-live="polite" style={styles.title}>
           <Text variant="value">{`Forecast ${formatForecastTime(prevailing.fromMs)}`}</Text>
-          <Text variant="support">{`${formatLocalTime(prevailing.fromMs, summary.airport.timeZone)} local`}</Text>
+          <Text variant="support">{formatLabelledLocalTime(prevailing.fromMs, summary.airport.timeZone)}</Text>
         </View>
         <View style={styles.buttons}>
           <IconButton
