@@ -11,7 +11,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { useIsPinLimitReached } from '@/hooks/usePinnedAirports';
 import type { Airport } from '@/lib/airports/airport';
 import { PIN_LIMIT_MESSAGE, pinAirport } from '@/stores/pinActions';
-import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@/theme/metrics';
 
 export function AirportSearchScreen(): ReactElement {
   const navigation = useNavigation();
@@ -47,11 +47,5 @@ export function AirportSearchScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fieldRow: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.md,
-  },
+  fieldRow: { ...CONTENT_COLUMN_STYLE, paddingBottom: SPACING.md },
 });

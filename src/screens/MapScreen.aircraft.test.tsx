@@ -104,6 +104,11 @@ describe('the aircraft sheet', () => {
     expect(screen.getByText(/^Lands about \d\d:\d\d$/)).toBeOnTheScreen();
   });
 
+  it('names the time zone of the route times', async () => {
+    await renderSelected(buildAircraftDetail({ route: buildFlightRoute({ eta: '2027-01-12T13:19:00Z' }) }));
+    expect(screen.getByText('Times in your time zone')).toBeOnTheScreen();
+  });
+
   it('shows no arrival time once the signal is lost', async () => {
     await renderSelected(buildAircraftDetail({ route: buildFlightRoute({ eta: '2027-01-12T13:19:00Z' }) }));
     await advanceSeconds(301);

@@ -4,7 +4,12 @@ export const RADIUS = { tile: 10, button: 14, card: 16, sheet: 24, pill: 999 } a
 
 export const MIN_TARGET_SIZE = 44;
 
-/** Widest column of text or controls; wider windows centre it. */
-export const MAX_CONTENT_WIDTH = 680;
+/** A screen's column of text or controls, which a wider window centres. */
+export const CONTENT_COLUMN_STYLE = {
+  width: '100%',
+  maxWidth: 680,
+  alignSelf: 'center',
+  paddingHorizontal: SPACING.lg,
+} as const;
 
 export const PRESSED_OPACITY = 0.6;

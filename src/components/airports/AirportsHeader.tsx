@@ -8,7 +8,7 @@ import { refreshMountedWeather } from '@/hooks/useAirportWeather';
 import { useNow } from '@/hooks/useNow';
 import { usePinnedWeatherStatus } from '@/hooks/usePinnedWeatherStatus';
 import { formatAge, formatZuluTime, MINUTE_MS } from '@/lib/format/time';
-import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@/theme/metrics';
 import { OfflineBanner } from './OfflineBanner';
 
 /** The title, the time of the last refresh, and the offline banner, which stays in view while the list scrolls. */
@@ -32,11 +32,5 @@ export function AirportsHeader({ onSearch }: { onSearch: () => void }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.md,
-  },
+  banner: { ...CONTENT_COLUMN_STYLE, paddingBottom: SPACING.md },
 });

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Keyboard, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { SECOND_MS } from '@/lib/format/time';
 import { dismissToast, useToastStore } from '@/stores/toastStore';
@@ -10,6 +10,15 @@ const ACTION_DURATION_MS = 8 * SECOND_MS;
 
 export function ToastHost(): ReactElement | null {
   const { toast, toastCount } = useToastStore();
+
+  useEffect(() => {
+    if (!toast) return;
+    // The keyboard would cover the toast and its action.
+    Keyboard.dismiss();
+    // The snackbar is a live region, which only Android announces.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
+  }, [toast]);
+
   if (!toast) return null;
   return (
     <Snackbar

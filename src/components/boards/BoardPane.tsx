@@ -8,7 +8,7 @@ import { useBoardItems } from '@/hooks/boards/useBoardItems';
 import type { BoardTab } from '@/lib/boards/boardItems';
 import { searchFlights } from '@/lib/boards/searchFlights';
 import type { FlightDirection, SlotFlight } from '@/services/api/generated';
-import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@/theme/metrics';
 import { BoardList } from './BoardList';
 import { BoardPlaceholder } from './BoardPlaceholder';
 import { DirectionSwitch } from './DirectionSwitch';
@@ -89,13 +89,6 @@ export function BoardPane(props: BoardPaneProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.md,
-  },
+  controls: { ...CONTENT_COLUMN_STYLE, gap: SPACING.md, paddingBottom: SPACING.md },
   topControls: { paddingTop: SPACING.md },
 });

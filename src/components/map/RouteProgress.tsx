@@ -21,7 +21,7 @@ function formatEvent(verb: string, time: string | null, isEstimated: boolean): s
   return time === null ? null : `${verb} ${isEstimated ? 'about ' : ''}${formatLocalTime(time)}`;
 }
 
-function getPlaceName({ city, name }: RouteAirport): string {
+function getAirportName({ city, name }: RouteAirport): string {
   return city ?? name;
 }
 
@@ -57,7 +57,7 @@ export function RouteProgress({ route, detail, hasSignal }: RouteProgressProps):
       </View>
       <View style={styles.captions}>
         <View style={styles.column}>
-          <Text variant="support">{getPlaceName(origin)}</Text>
+          <Text variant="support">{getAirportName(origin)}</Text>
           {departure !== null && (
             <Text variant="support" color="foreground">
               {departure}
@@ -67,8 +67,8 @@ export function RouteProgress({ route, detail, hasSignal }: RouteProgressProps):
         <View style={styles.column}>
           <Text variant="support" style={styles.trailing}>
             {estimate === null
-              ? getPlaceName(destination)
-              : `${formatDistance(remainingNm)} to ${getPlaceName(destination)}`}
+              ? getAirportName(destination)
+              : `${formatDistance(remainingNm)} to ${getAirportName(destination)}`}
           </Text>
           {(landing ?? estimate) !== null && (
             <Text variant="support" color="foreground" style={styles.trailing}>
@@ -77,6 +77,7 @@ export function RouteProgress({ route, detail, hasSignal }: RouteProgressProps):
           )}
         </View>
       </View>
+      {(departure ?? landing ?? estimate) !== null && <Text variant="caption">Times in your time zone</Text>}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@/theme/metrics';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -37,13 +37,10 @@ export function ScreenHeader({ title, subtitle, onBack, children }: ScreenHeader
 
 const styles = StyleSheet.create({
   header: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
+    ...CONTENT_COLUMN_STYLE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
   titles: { flex: 1 },

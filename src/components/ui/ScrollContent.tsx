@@ -1,18 +1,12 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@/theme/metrics';
 
 /** The padding and width of a screen's scrolling column, for lists that bring their own scroll view. */
 export function useScrollContentStyle(): ViewStyle {
   const { bottom } = useSafeAreaInsets();
-  return {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: bottom + SPACING.xl,
-  };
+  return { ...CONTENT_COLUMN_STYLE, paddingBottom: bottom + SPACING.xl };
 }
 
 /** A scrolling column of cards. */

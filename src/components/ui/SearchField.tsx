@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/theme/metrics';
-import { createThemedStyles, useColors } from '@/theme/themeContext';
+import { createThemedStyles, useColors, usePaletteName } from '@/theme/themeContext';
 import { FONTS } from '@/theme/typography';
 import { IconButton } from './IconButton';
 
@@ -20,6 +20,7 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
 export function SearchField({ style, ...props }: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const paletteName = usePaletteName();
   return (
     <View style={[styles.field, style]}>
       <Search size={19} color={colors.secondary} />
@@ -29,6 +30,7 @@ export function SearchField({ style, ...props }: SearchFieldProps): ReactElement
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        keyboardAppearance={paletteName === 'dim' ? 'dark' : 'light'}
         maxLength={MAX_QUERY_LENGTH}
         maxFontSizeMultiplier={1.6}
         placeholderTextColor={colors.secondary}

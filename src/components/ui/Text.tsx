@@ -7,7 +7,7 @@ import { TEXT_STYLES, type TextVariant } from '@/theme/typography';
 const MAX_FONT_SCALE = 2;
 const SECONDARY_VARIANTS: readonly TextVariant[] = ['support', 'caption', 'label'];
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   /** Defaults to `secondary` for the support, caption and label variants, and to `foreground` otherwise. */
   color?: ColorName;

@@ -15,10 +15,10 @@ import { useNow } from '@/hooks/useNow';
 import { useIsPinned } from '@/hooks/usePinnedAirports';
 import { useWeatherSummary } from '@/hooks/useWeatherSummary';
 import type { Airport } from '@/lib/airports/airport';
-import { formatLocalTime, MINUTE_MS } from '@/lib/format/time';
+import { formatLabelledLocalTime, MINUTE_MS } from '@/lib/format/time';
 import { pinAirport } from '@/stores/pinActions';
 import { showToast } from '@/stores/toastStore';
-import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@/theme/metrics';
 import { AirportLinks } from './AirportLinks';
 import { CategoryPill } from './CategoryPill';
 import { FieldFactsCard } from './FieldFactsCard';
@@ -59,9 +59,9 @@ function KnownAirport({ airport, onBack }: { airport: Airport; onBack?: () => vo
   const { weather, failure, refresh } = weatherState;
   const summary = useWeatherSummary(airport, weather);
   const isPinned = useIsPinned(icao);
-  const localTime = formatLocalTime(useNow(MINUTE_MS), timeZone);
+  const localTime = formatLabelledLocalTime(useNow(MINUTE_MS), timeZone);
   // The pin button takes the room of the local time, which the field facts also give.
-  const subtitle = isPinned ? `${name} · ${localTime}\u00A0local` : name;
+  const subtitle = isPinned ? `${name} · ${localTime}` : name;
   return (
     <>
       <ScreenHeader title={icao} subtitle={subtitle} onBack={onBack}>
@@ -100,11 +100,5 @@ export function AirportDetail({ icao, onBack }: AirportDetailProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  failure: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.md,
-  },
+  failure: { ...CONTENT_COLUMN_STYLE, paddingBottom: SPACING.md },
 });

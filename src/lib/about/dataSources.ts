@@ -1,4 +1,4 @@
-export interface DataSource {
+interface DataSource {
   name: string;
   credit: string;
   url: string;

@@ -6,7 +6,7 @@ const URGENT_SECONDS = 5 * 60;
 /** Start-up may be requested from this long before TSAT until this long after it. */
 const START_UP_MARGIN_MS = 5 * MINUTE_MS;
 
-export interface Countdown {
+interface Countdown {
   /** "00:03:48" until TOBT, then "+02:10 late". */
   text: string;
   /** `urgent` and `late` are shown in red. */

@@ -17,7 +17,7 @@ export interface Units {
 
 export const UNIT_LABELS = { kt: 'kt', kmh: 'km/h', ft: 'ft', m: 'm', hpa: 'hPa', inhg: 'inHg', km: 'km', sm: 'SM' };
 
-export const KMH_PER_KT = 1.852;
+const KMH_PER_KT = 1.852;
 export const METERS_PER_FT = 0.3048;
 export const METERS_PER_SM = 1609.344;
 export const HPA_PER_INHG = 33.8639;

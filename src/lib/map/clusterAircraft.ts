@@ -4,7 +4,7 @@ import type { MapAircraft } from './mapAircraft';
 import type { ClusterMarker } from './markers';
 import { TILE_SIZE_PT } from './mercator';
 
-export interface ClusteredAircraft {
+interface ClusteredAircraft {
   unclustered: readonly MapAircraft[];
   clusters: ClusterMarker[];
 }

@@ -49,7 +49,10 @@ export function parseMapTarget(params: unknown): MapTarget | null {
 
 /** Returns the camera that applies until the user's location is known: the target, the first pin or the world. */
 export function getInitialCamera(target: MapTarget | null, pinnedAirports: readonly Airport[]): MapCamera {
-  const place = (target?.kind === 'airport' ? target.airport : target?.lastKnown) ?? pinnedAirports[0];
-  if (!place) return WORLD_CAMERA;
-  return { center: { lat: place.lat, lon: place.lon }, zoom: target?.kind === 'airport' ? AIRPORT_ZOOM : REGION_ZOOM };
+  const position = (target?.kind === 'airport' ? target.airport : target?.lastKnown) ?? pinnedAirports[0];
+  if (!position) return WORLD_CAMERA;
+  return {
+    center: { lat: position.lat, lon: position.lon },
+    zoom: target?.kind === 'airport' ? AIRPORT_ZOOM : REGION_ZOOM,
+  };
 }

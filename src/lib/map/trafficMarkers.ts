@@ -16,7 +16,7 @@ export interface TrafficMarkersInput {
   nowMs: number;
 }
 
-export interface TrafficMarkers {
+interface TrafficMarkers {
   aircraft: AircraftMarker[];
   clusters: ClusterMarker[];
 }
