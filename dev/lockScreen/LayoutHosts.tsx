@@ -42,13 +42,9 @@ function LayoutContainer({
   style,
   onOpenLink,
 }: HostProps & { root: ReactNode; style: StyleProp<ViewStyle> }): ReactElement {
-  const { link, label, containerColor } = getRootModifiers(root);
+  const { link, containerColor } = getRootModifiers(root);
   return (
-    <Touchable
-      aria-label={label}
-      style={[{ backgroundColor: containerColor }, style]}
-      onPress={() => link && onOpenLink(link)}
-    >
+    <Touchable style={[{ backgroundColor: containerColor }, style]} onPress={() => link && onOpenLink(link)}>
       {root}
     </Touchable>
   );

@@ -7,7 +7,6 @@ export interface Modifier {
   lineCount?: number;
   /** The system draws these around the layout. */
   link?: string;
-  label?: string;
   containerColor?: string;
 }
 
@@ -40,7 +39,7 @@ export const SWIFT_UI_MODIFIERS = {
   lineLimit: (lineCount: number) => ({ lineCount }),
   monospacedDigit: () => ({ style: { fontVariant: ['tabular-nums'] } }),
   widgetURL: (link: string) => ({ link }),
-  accessibilityLabel: (label: string) => ({ label }),
+  accessibilityLabel: () => ({}),
   containerBackground: (containerColor: string) => ({ containerColor }),
   activityBackgroundTint: (containerColor: string) => ({ containerColor }),
   accessibilityElement: () => ({}),

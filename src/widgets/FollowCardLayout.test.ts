@@ -119,12 +119,12 @@ describe('the slot card', () => {
     [
       'without a TOBT',
       { countdown: 'none', tobtAtMs: null, tobtLabel: null, tsatLabel: null, detailLabel: 'No TOBT yet' },
-      'KL1017|London|Boarding|D24|14:15|No TOBT yet',
+      'KL1017|London|Boarding|D24|14:15|Amsterdam time · No TOBT yet',
     ],
     [
       'departed',
       { countdown: 'none', status: 'departed', statusLabel: 'Departed' },
-      'KL1017|London|Departed|D24|14:15|TOBT|14:20|TSAT|14:27',
+      'KL1017|London|Departed|D24|14:15|Amsterdam time|TOBT|14:20|TSAT|14:27',
     ],
   ])('reads correctly when %s', async (_, overrides, expectedTexts) => {
     expect((await renderCard(buildSlotCard(overrides))).texts.join('|')).toBe(expectedTexts);

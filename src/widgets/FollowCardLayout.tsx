@@ -79,14 +79,10 @@ export function FollowCardLayout(
       </HStack>
     );
   }
-  function renderBadges(colors: CardColors): ReactElement {
-    return (
-      <HStack spacing={6} modifiers={[layoutPriority(1)]}>
-        {renderBadge(statusLabel, colors[statusTone], `${colors[statusTone]}21`, 10)}
-        {props.gate ? renderBadge(props.gate, BRIGHT.foreground, GATE_COLOR, 6) : null}
-      </HStack>
-    );
+  function renderStatus(colors: CardColors): ReactElement {
+    return renderBadge(statusLabel, colors[statusTone], `${colors[statusTone]}21`, 10);
   }
+  const gateSign = props.gate ? renderBadge(props.gate, BRIGHT.foreground, GATE_COLOR, 6) : null;
 
   function renderFlight(flight: FlightCardProps, colors: CardColors): ReactElement {
     const isCurrent = !isFlightStale && flight.status !== 'no-signal';
@@ -175,12 +171,13 @@ export function FollowCardLayout(
           {renderText(time, 14, 'bold', colors.foreground)}
         </HStack>
       ) : null;
-    const caption = getCountdown(slot) === 'late' ? 'Past TOBT' : slot.countdown === 'none' ? null : 'Until TOBT';
+    const countdownCaption = slot.detailLabel ?? (getCountdown(slot) === 'late' ? 'Past TOBT' : 'Until TOBT');
+    const timeCaption = slot.detailLabel ? `Amsterdam time · ${slot.detailLabel}` : 'Amsterdam time';
     return (
       <HStack spacing={8}>
         <VStack alignment="leading" spacing={0}>
           {renderSlotTime(slot, colors, 38, 'leading')}
-          {renderText(slot.detailLabel ?? caption, 13, 'medium', colors.neutral)}
+          {renderText(slot.countdown === 'none' ? timeCaption : countdownCaption, 13, 'medium', colors.neutral)}
         </VStack>
         <Spacer />
         <VStack alignment="trailing" spacing={2} modifiers={[layoutPriority(1)]}>
@@ -207,6 +204,7 @@ export function FollowCardLayout(
   const link = widgetURL(props.link);
   const bannerStyle = [padding({ horizontal: 16, vertical: 14 }), activityBackgroundTint(bannerColors.card), link];
   const symbolName = 'progress' in props ? 'airplane' : 'timer';
+  const isUrgent = 'countdown' in props && ['red', 'late'].includes(getCountdown(props));
 
   // The Dynamic Island is always black, so it takes the dim colours.
   return {
@@ -218,7 +216,8 @@ export function FollowCardLayout(
           </HStack>
           {renderText(props.subtitle, 13, 'medium', bannerColors.neutral)}
           <Spacer />
-          {renderBadges(bannerColors)}
+          {renderStatus(bannerColors)}
+          {gateSign}
         </HStack>
         {renderBody(bannerColors)}
       </VStack>
@@ -237,13 +236,16 @@ export function FollowCardLayout(
     compactTrailing: (
       <HStack modifiers={[frame({ maxWidth: 62, alignment: 'trailing' }), link]}>{renderSummary(DIM)}</HStack>
     ),
-    minimal: <Image systemName={symbolName} size={14} color={DIM[statusTone]} modifiers={[link]} />,
+    minimal: (
+      <Image systemName={symbolName} size={14} color={DIM[isUrgent ? 'urgent' : statusTone]} modifiers={[link]} />
+    ),
     expandedLeading: (
       <HStack modifiers={[padding({ leading: 8, top: 4 })]}>
         {renderText(props.title, 16, 'heavy', DIM.foreground)}
+        {gateSign}
       </HStack>
     ),
-    expandedTrailing: <HStack modifiers={[padding({ trailing: 4, top: 4 })]}>{renderBadges(DIM)}</HStack>,
+    expandedTrailing: <HStack modifiers={[padding({ trailing: 4, top: 4 })]}>{renderStatus(DIM)}</HStack>,
     expandedBottom: <VStack modifiers={[padding({ horizontal: 8 }), link]}>{renderBody(DIM)}</VStack>,
   };
 }

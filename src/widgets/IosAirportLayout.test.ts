@@ -19,7 +19,7 @@ it.each([
   ['accessoryRectangular', 'EHAM|R|270°T 12 kt|VFR · 12:55Z'],
   ['accessoryCircular', 'EHAM|R|VFR'],
   ['accessoryInline', 'EHAM R · 270°T 12 kt'],
-  ['systemSmall', 'EHAM|R|Amsterdam Schiphol|270°T 12 kt|10 km · 9°|VFR · 12:55Z'],
+  ['systemSmall', 'EHAM|R|Amsterdam Schiphol|ATIS 12:55Z|270°T 12 kt|VFR · 12:55Z'],
   ['systemMedium', 'EHAM|R|Amsterdam Schiphol|ATIS 12:55Z|270°T 12 kt|VFR · 12:55Z|10 km · 9°'],
 ])('shows the airport as %s', async (widgetFamily, expectedTexts) => {
   expect((await renderWidget({ widgetFamily })).texts.join('|')).toBe(expectedTexts);

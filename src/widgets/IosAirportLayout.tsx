@@ -112,9 +112,9 @@ export function IosAirportLayout(
           <Spacer minLength={0} />
           {isWide && renderText(card.atisLabel, 12, 'medium', colors.secondary)}
         </HStack>
+        {!isWide && renderText(card.atisLabel, 12, 'medium', colors.secondary)}
         <Spacer minLength={0} />
         {renderText(card.windLabel, isWide ? 26 : 16, 'bold', card.isWindOld ? colors.secondary : colors.foreground)}
-        {!isWide && renderText(card.conditionsLabel, 11, 'medium', colors.secondary)}
         <HStack spacing={8} modifiers={[padding({ top: 5 })]}>
           <HStack
             modifiers={[padding({ horizontal: 8, vertical: 3 }), background(`${reportColor}21`), cornerRadius(10)]}
