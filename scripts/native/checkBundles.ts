@@ -1,7 +1,7 @@
 import type { CheckResult } from './checkResult';
 import { exportBundles } from './exportBundles';
 
-const MAX_BUNDLE_SIZE_BYTES = 8_000_000;
+export const MAX_BUNDLE_SIZE_BYTES = 8_000_000;
 
 export function checkBundles(outputDirectory: string): CheckResult[] {
   return exportBundles(outputDirectory).flatMap(({ platform, path, sizeBytes, sourcePaths }) => {

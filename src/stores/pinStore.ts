@@ -5,6 +5,8 @@ import { AIRPORT_TABLE_VERSION } from '@/lib/airports/tableVersion.generated';
 import { createPersistedStore } from './persistedStore';
 
 export const MAX_PIN_COUNT = 30;
+/** The number of cards that fills a phone's screen. */
+export const SCREEN_PIN_COUNT = 4;
 
 const pinsSchema = z.object({
   /** The version of the airport table that `airports` was copied from. */
@@ -15,13 +17,11 @@ const pinsSchema = z.object({
 
 type Pins = z.infer<typeof pinsSchema>;
 
-const pinCodesSchema = z.object({ airports: z.array(z.object({ icao: z.string() }).nullable().catch(null)) });
+const STORED_CODE_PATTERN = /"icao":"(\w{4})"/g;
 
-/** Rebuilds damaged pins from whichever codes are still readable. */
-function recoverPins(data: unknown): Pins | null {
-  const records = pinCodesSchema.safeParse(data).data?.airports;
-  if (!records) return null;
-  const airports = records.map((record) => record && findAirport(record.icao)).filter((airport) => airport !== null);
+/** Rebuilds damaged pins from whichever codes are still readable in `text`, which may be truncated. */
+function recoverPins(_data: unknown, text: string): Pins {
+  const airports = [...text.matchAll(STORED_CODE_PATTERN)].flatMap(([, icao = '']) => findAirport(icao) ?? []);
   return { tableVersion: AIRPORT_TABLE_VERSION, airports };
 }
 

@@ -12,12 +12,9 @@ import { useIsPinLimitReached } from '@/hooks/usePinnedAirports';
 import type { Airport } from '@/lib/airports/airport';
 import { playImpactHaptic, playSelectionHaptic } from '@/services/haptics';
 import { PIN_LIMIT_MESSAGE } from '@/stores/pinActions';
-import { movePin, subscribeToAppendedPins } from '@/stores/pinStore';
+import { movePin, SCREEN_PIN_COUNT, subscribeToAppendedPins } from '@/stores/pinStore';
 import { SPACING } from '@/theme/metrics';
 import { AirportCard, DRAG_ACTIVATION_DELAY_MS } from './AirportCard';
-
-/** The number of cards that fills a phone's screen. */
-const CARD_BATCH_SIZE = 4;
 
 interface PinnedAirportListProps {
   airports: Airport[];
@@ -35,7 +32,7 @@ export function PinnedAirportList({ airports, selectedIcao, header, onOpen }: Pi
   const queryClient = useQueryClient();
   const contentStyle = useScrollContentStyle();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const mountedAirports = useIncrementalList(airports, CARD_BATCH_SIZE);
+  const mountedAirports = useIncrementalList(airports, SCREEN_PIN_COUNT);
   const isPinLimitReached = useIsPinLimitReached();
 
   const renderCard = useCallback<SortableGridRenderItem<Airport>>(

@@ -7,7 +7,7 @@ import { CODES_TERMINATOR, GENERIC_WORDS, splitSearchWords } from './searchWords
 
 export const MIN_QUERY_LENGTH = 2;
 const MAX_QUERY_LENGTH = 80;
-const MAX_RESULT_COUNT = 25;
+export const MAX_RESULT_COUNT = 25;
 const IATA_LENGTH = 3;
 const ICAO_LENGTH = 4;
 

@@ -8,8 +8,8 @@ export interface StorageFormat<Value> {
   schema: z.ZodType<Value>;
   /** Converts the data of an older `version` to the current one. Required once `version` exceeds 1. */
   migrate?: (data: unknown, version: number) => unknown;
-  /** Returns the usable part of data that failed validation. */
-  recover?: (data: unknown) => Value | null;
+  /** Returns the usable part of `data` that failed validation. `data` is undefined when `text` is not JSON. */
+  recover?: (data: unknown, text: string) => Value | null;
 }
 
 const envelopeSchema = z.object({ version: z.int(), data: z.unknown() });
@@ -68,7 +68,7 @@ async function parseStoredText<Value>(key: string, text: string, format: Storage
 
   await AsyncStorage.setItem(`corrupt:${key}`, text);
   reportStorageProblem('corrupt');
-  const recoveredValue = format.recover?.(data) ?? null;
+  const recoveredValue = format.recover?.(data, text) ?? null;
   await (recoveredValue === null ? removeStoredValues([key]) : writeStoredValue(key, format, recoveredValue));
   return recoveredValue;
 }
