@@ -35,7 +35,7 @@ export function FollowRow({ entry }: { entry: FollowEntry }): ReactElement {
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={compact([`Following ${title}`, subtitle?.replace('→', 'to'), status?.label, detail]).join(', ')}
+        aria-label={compact([`Following ${title}`, subtitle, status?.label, detail]).join(', ')}
         style={styles.summary}
         onPress={() => openFollow(entry)}
       >

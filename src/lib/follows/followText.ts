@@ -7,7 +7,7 @@ import type { FollowEntry } from './followEntry';
 const MAX_CARD_AGE_MS = 3 * MINUTE_MS;
 
 export interface FollowSummary {
-  /** "LHR → AMS" or "London". */
+  /** "LHR to AMS" or "London". */
   subtitle: string | null;
   status: { label: string; tone: CardTone } | null;
   detail: string;
@@ -34,7 +34,7 @@ export function summarizeFollow({ follow, card }: FollowEntry, nowMs: number): F
 
 function summarizeFlight(props: FlightCardProps): FollowSummary {
   return {
-    subtitle: props.origin && props.destination ? `${props.origin} → ${props.destination}` : props.subtitle,
+    subtitle: props.origin && props.destination ? `${props.origin} to ${props.destination}` : props.subtitle,
     status: { label: props.statusLabel, tone: props.statusTone },
     detail: compact([props.detailLabel, props.delayLabel]).join(' · '),
     progress: props.progress,
