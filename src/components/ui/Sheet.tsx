@@ -1,8 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/themeContext';
@@ -19,7 +18,6 @@ interface SheetProps {
 /** A modal card: at the bottom of a phone, centred on a tablet. Android's back gesture closes it. */
 export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
   return (
     <Portal>
@@ -30,19 +28,17 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactEl
         style={!isWideLayout && styles.bottomAligned}
         contentContainerStyle={styles.container}
       >
-        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.shrinkable}>
-          <View role="dialog" aria-label={title} style={styles.sheet}>
-            <View style={styles.header}>
-              <Text variant="code" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
-                {title}
-              </Text>
-              <IconButton icon={X} label="Close" onPress={onClose} />
-            </View>
-            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+        <View role="dialog" aria-label={title} style={styles.sheet}>
+          <View style={styles.header}>
+            <Text variant="code" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon={X} label="Close" onPress={onClose} />
           </View>
-        </KeyboardAvoidingView>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        </View>
       </Modal>
     </Portal>
   );
@@ -60,7 +56,6 @@ const useStyles = createThemedStyles((colors) =>
       shadowOpacity: 0,
       shadowColor: 'transparent',
     },
-    shrinkable: { flexShrink: 1 },
     sheet: {
       flexShrink: 1,
       borderRadius: RADIUS.sheet,
