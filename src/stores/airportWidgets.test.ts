@@ -54,7 +54,7 @@ it('drops an unpinned airport', async () => {
 });
 
 it('schedules "Old" by the clock of a phone that is an hour slow', async () => {
-  recordServerTime(Date.now() + HOUR_MS, Date.now(), Date.now());
+  recordServerTime(Date.now() + HOUR_MS, Date.now());
 
   await updateAirportWidgets(lockScreen);
 

@@ -18,11 +18,14 @@ export function getNowMs(): number {
   return Date.now() + useClockStore.getState().offsetMs;
 }
 
-/** Adjusts the offset when `serverTimeMs` does not fall between the phone times at which the request started and ended. */
-export function recordServerTime(serverTimeMs: number, startedAtMs: number, endedAtMs: number): void {
-  const minOffsetMs = serverTimeMs - endedAtMs;
-  const maxOffsetMs = serverTimeMs + HEADER_RESOLUTION_MS - startedAtMs;
+/** Whether the corrected clock puts `serverTimeMs` between the phone times at which its request started and ended. */
+export function isClockConsistent(serverTimeMs: number, startedAtMs: number, endedAtMs: number): boolean {
   const { offsetMs } = useClockStore.getState();
-  if (offsetMs >= minOffsetMs - HEADER_RESOLUTION_MS && offsetMs <= maxOffsetMs + HEADER_RESOLUTION_MS) return;
-  useClockStore.setState({ offsetMs: minOffsetMs + HEADER_RESOLUTION_MS / 2 });
+  const toleranceMs = 2 * HEADER_RESOLUTION_MS;
+  return serverTimeMs >= startedAtMs + offsetMs - toleranceMs && serverTimeMs <= endedAtMs + offsetMs + toleranceMs;
+}
+
+/** Measures from the start of the request, so a slow reply makes reports look older, never newer. */
+export function recordServerTime(serverTimeMs: number, startedAtMs: number): void {
+  useClockStore.setState({ offsetMs: serverTimeMs + HEADER_RESOLUTION_MS / 2 - startedAtMs });
 }

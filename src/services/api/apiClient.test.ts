@@ -37,3 +37,28 @@ it.each([
   await requestReport(new TestResponse(200, { letter: 'K' }, { date: 'Sun, 10 Jan 2027 12:00:00 GMT' }));
   expect(new Date(getNowMs()).toISOString()).toBe(expected);
 });
+
+it.each([
+  [
+    'keeps a correct clock when a cached response has an old date',
+    '2027-01-10T12:00:00.000Z',
+    '2027-01-10T12:00:00.000Z',
+  ],
+  [
+    'confirms a clock error in a cacheable response with an uncached one',
+    '2027-01-10T15:00:00.000Z',
+    '2027-01-10T12:00:00.500Z',
+  ],
+])('%s', async (_, phoneTime, expected) => {
+  jest.useFakeTimers({ now: new Date(phoneTime) });
+  const api = createTestApi({
+    'GET /report': new TestResponse(
+      200,
+      { letter: 'K' },
+      { date: 'Sun, 10 Jan 2027 10:00:00 GMT', 'cache-control': 'no-cache' },
+    ),
+    'GET /health': new TestResponse(200, {}, { date: 'Sun, 10 Jan 2027 12:00:00 GMT' }),
+  });
+  await api.request(schema, { url: '/report' });
+  expect(new Date(getNowMs()).toISOString()).toBe(expected);
+});

@@ -1,7 +1,7 @@
 import { create as createAxios, type AxiosRequestConfig, type AxiosResponse, type CreateAxiosDefaults } from 'axios';
 import type { z } from 'zod';
 import { SECOND_MS } from '@/lib/format/time';
-import { recordServerTime } from '@/stores/clockStore';
+import { createClockSynchronizer } from './clockSynchronizer';
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -29,6 +29,7 @@ export interface ApiClient {
 
 export function createApiClient(defaults: Pick<CreateAxiosDefaults, 'baseURL' | 'adapter'>): ApiClient {
   const http = createAxios({ ...defaults, timeout: REQUEST_TIMEOUT_MS, validateStatus: null });
+  const synchronizeClock = createClockSynchronizer(http);
   return {
     request: async (schema, config) => {
       const startedAtMs = Date.now();
@@ -41,8 +42,7 @@ export function createApiClient(defaults: Pick<CreateAxiosDefaults, 'baseURL' | 
       if (!result.success)
         throw new ApiError(`${config.url} returned a body that fails its schema`, response, result.error);
 
-      const serverTimeMs = Date.parse(String(response.headers.date));
-      if (!Number.isNaN(serverTimeMs)) recordServerTime(serverTimeMs, startedAtMs, Date.now());
+      await synchronizeClock(response, startedAtMs);
       return result.data;
     },
   };
