@@ -11,10 +11,9 @@ const ES_MODULE_PACKAGES = [
   'react-error-boundary',
 ];
 
+const PURE_DIRECTORIES = ['<rootDir>/src/lib/', '<rootDir>/src/theme/', '<rootDir>/scripts/'];
+
 const sharedSettings = {
-  resolver: 'react-native-reanimated/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   modulePathIgnorePatterns: ['<rootDir>/server'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
@@ -25,18 +24,33 @@ const sharedSettings = {
   ),
 };
 
-// Component tests (.tsx) run under both presets; logic tests (.ts) run once, under iOS unless named .android.test.ts.
+const nativeSettings = {
+  ...sharedSettings,
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  testPathIgnorePatterns: ['/node_modules/', ...PURE_DIRECTORIES],
+};
+
+// Pure functions run without React Native. Component tests (.tsx) run under both presets.
+// Other tests run once, under iOS unless named .android.test.ts.
 module.exports = {
-  testTimeout: 60_000,
+  // The first test of a file also compiles the React Native modules that it loads lazily.
+  testTimeout: 180_000,
   projects: [
     {
       ...sharedSettings,
+      displayName: 'pure',
+      testMatch: PURE_DIRECTORIES.map((directory) => `${directory}**/*.test.ts`),
+    },
+    {
+      ...nativeSettings,
       displayName: 'ios',
       preset: 'jest-expo/ios',
       testMatch: ['**/*.test.ts?(x)', '!**/*.android.test.*'],
     },
     {
-      ...sharedSettings,
+      ...nativeSettings,
       displayName: 'android',
       preset: 'jest-expo/android',
       testMatch: ['**/*.test.tsx', '**/*.android.test.ts'],
