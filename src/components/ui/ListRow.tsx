@@ -25,7 +25,7 @@ export function ListRow({ title, description, icon: Icon, color, onPress, childr
     <>
       {Icon && <Icon size={20} color={colors[color ?? 'accent']} />}
       <View style={styles.body}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, description ? styles.wrappingTexts : null]}>
           <Text variant="strong" color={color}>
             {title}
           </Text>
@@ -54,5 +54,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     rowGap: SPACING.sm,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 88, gap: 1 },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 1 },
+  // A description wraps beside the control. The control moves below it only when less than this width remains.
+  wrappingTexts: { flexBasis: 144 },
 });
