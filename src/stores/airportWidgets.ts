@@ -1,4 +1,4 @@
-import { debounce } from 'es-toolkit';
+import { debounce, noop } from 'es-toolkit';
 import { buildAirportTimeline } from '@/lib/lockScreen/airportTimeline';
 import type { LockScreen } from '@/services/lockScreen/lockScreen';
 import { useAirportCardStore } from './airportCardStore';
@@ -28,7 +28,8 @@ export async function updateAirportWidgets(lockScreen: LockScreen): Promise<void
 
 /** Updates the widgets now and after every change to their inputs. Returns the function that unsubscribes. */
 export function subscribeAirportWidgets(lockScreen: LockScreen): () => void {
-  const scheduleUpdate = debounce(() => void updateAirportWidgets(lockScreen), UPDATE_DELAY_MS);
+  // After a failure, such as a full device, the widgets keep their timelines until the next change.
+  const scheduleUpdate = debounce(() => void updateAirportWidgets(lockScreen).catch(noop), UPDATE_DELAY_MS);
   const unsubscribers = [usePinStore, useWeatherCache, useSettingsStore, useAirportCardStore].map((store) =>
     store.subscribe(() => scheduleUpdate()),
   );
