@@ -36,10 +36,11 @@ export function evaluateFollow(follow: Follow, observation: Observation, context
   const events = mergeEvents(wasEnded ? [] : outcome.events, previous.undeliveredEvents, next.isEnded);
   const pendingState = encodeState({ ...next, undeliveredEvents: events }, follow.state, nowMs);
   const position = next.leg?.position;
+  const boardFlightId = observation.kind === 'airport' ? null : (observation.boardFlight?.id ?? null);
 
   return {
     card: outcome.card,
-    notification: buildNotification(follow.id, events, outcome.link),
+    notification: buildNotification(events, { followId: follow.id, boardFlightId, link: outcome.link }),
     pendingState,
     state: events.length > 0 ? encodeState({ ...next, undeliveredEvents: [] }, pendingState, nowMs) : pendingState,
     isEnded: next.isEnded,

@@ -11,6 +11,8 @@ import {
   toIso,
 } from '../follows.fixture.js';
 
+const NOTIFICATION_ID = '2027-01-10-dep-KL1017.delay';
+
 const late = observeSlot({ estimated: toIso('13:20') });
 
 describe('a delay on the board', () => {
@@ -19,7 +21,7 @@ describe('a delay on the board', () => {
 
     expect(notifications).toEqual([
       {
-        id: `${FOLLOW_ID}.delay`,
+        id: NOTIFICATION_ID,
         followId: FOLLOW_ID,
         kind: 'delay',
         title: 'KL1017 is delayed 20 min',
@@ -67,7 +69,15 @@ describe('a delay on the board', () => {
   it('is repeated after 30 minutes under the same identifier', () => {
     const { notifications } = evaluateSeries(buildSlotFollow(), { '12:00': late, '12:30': late });
 
-    expect(notifications.map(({ id }) => id)).toEqual([`${FOLLOW_ID}.delay`, `${FOLLOW_ID}.delay`]);
+    expect(notifications.map(({ id }) => id)).toEqual([NOTIFICATION_ID, NOTIFICATION_ID]);
+  });
+
+  it('has the same identifier for a follow of the aircraft', () => {
+    const { notifications } = evaluateSeries(buildFlightFollow(), {
+      '12:00': observeAircraft('ground', '12:00', { boardFlight: late.boardFlight }),
+    });
+
+    expect(notifications.map(({ id }) => id)).toEqual([NOTIFICATION_ID]);
   });
 
   it('stops at the actual time', () => {

@@ -15,13 +15,25 @@ export function mergeEvents(
   return sortBy(currentEvents, [({ kind }) => notificationKindSchema.options.indexOf(kind)]);
 }
 
-/** Combines `events`, most important first, into one notification. */
-export function buildNotification(followId: string, events: FollowEvent[], link: string): FollowNotification | null {
+interface NotificationSource {
+  followId: string;
+  boardFlightId: string | null;
+  link: string;
+}
+
+/**
+ * Combines `events`, most important first, into one notification. Its `id` uses `boardFlightId` where there is one, so
+ * that a slot follow and a flight follow of the same flight show one notification of an event.
+ */
+export function buildNotification(
+  events: FollowEvent[],
+  { followId, boardFlightId, link }: NotificationSource,
+): FollowNotification | null {
   const [mainEvent] = events;
   if (!mainEvent) return null;
 
   const sentences = events.map(({ sentence }) => sentence);
   if (events.some(({ kind }) => kind === 'delay')) sentences.push(DELAY_CAVEAT);
   const { kind, title } = mainEvent;
-  return { id: `${followId}.${kind}`, followId, kind, title, body: sentences.join(' '), link };
+  return { id: `${boardFlightId ?? followId}.${kind}`, followId, kind, title, body: sentences.join(' '), link };
 }
