@@ -2,6 +2,7 @@ import { createSimulatedLockScreen } from '../../dev/lockScreen/simulatedLockScr
 import { buildAirport, buildWeather, NOW_MS } from '../../test/builders/weather';
 import { subscribeAirportWidgets, updateAirportWidgets } from './airportWidgets';
 import { recordServerTime } from './clockStore';
+import { useDeliveryStore } from './follows/deliveryStore';
 import { addPin, removePin } from './pinStore';
 import { setMagOverride, updateSettings } from './settingsStore';
 import { useWeatherCache } from './weatherCache';
@@ -45,6 +46,15 @@ it('follows the theme', async () => {
   updateSettings({ theme: 'dim' });
 
   expect((await getSettledWidget()).palette).toBe('dim');
+});
+
+it('sets the airport cards again when the notification permission is granted', async () => {
+  const setAirports = jest.spyOn(lockScreen, 'setAirports');
+
+  useDeliveryStore.setState({ permission: 'granted' });
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(setAirports).toHaveBeenCalledTimes(1);
 });
 
 it('drops an unpinned airport', async () => {

@@ -3,6 +3,7 @@ import { buildAirportTimeline } from '@/lib/lockScreen/airportTimeline';
 import type { LockScreen } from '@/services/lockScreen/lockScreen';
 import { useAirportCardStore } from './airportCardStore';
 import { getNowMs } from './clockStore';
+import { useDeliveryStore } from './follows/deliveryStore';
 import { getPinnedAirports, usePinStore } from './pinStore';
 import { useSettingsStore } from './settingsStore';
 import { getCachedWeather, loadCachedWeather, useWeatherCache } from './weatherCache';
@@ -32,6 +33,12 @@ export function subscribeAirportWidgets(lockScreen: LockScreen): () => void {
   const scheduleUpdate = debounce(() => void updateAirportWidgets(lockScreen).catch(noop), UPDATE_DELAY_MS);
   const unsubscribers = [usePinStore, useWeatherCache, useSettingsStore, useAirportCardStore].map((store) =>
     store.subscribe(() => scheduleUpdate()),
+  );
+  // Android discards an airport card that is displayed before the notification permission is granted.
+  unsubscribers.push(
+    useDeliveryStore.subscribe(({ permission }, previous) => {
+      if (permission === 'granted' && previous.permission !== 'granted') scheduleUpdate();
+    }),
   );
   scheduleUpdate();
   return () => {

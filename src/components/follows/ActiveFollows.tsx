@@ -19,7 +19,7 @@ export function ActiveFollows(): ReactElement | null {
 
   // Flights come before airports, which are followed for days.
   const sortedEntries = sortBy(entries, [({ follow }) => follow.kind === 'airport', ({ follow }) => follow.startedAt]);
-  // The button takes the room of one row, so it never hides just one.
+  // The button has the height of one row, so it never hides just one.
   const isCollapsible = entries.length > COLLAPSED_ROW_COUNT + 1;
   const shownEntries = isCollapsible && !isExpanded ? sortedEntries.slice(0, COLLAPSED_ROW_COUNT) : sortedEntries;
   return (

@@ -1,5 +1,9 @@
 import { z } from 'zod';
 import { zFollow, zFollowCard, zFollowedAircraft } from '@/services/api/generated/zod.gen';
+import { HOUR_MS } from '../format/time';
+
+/** The server applies the same limit to flight and slot follows. */
+const FOLLOW_LIFETIME_MS = 36 * HOUR_MS;
 
 export const followEntrySchema = z.object({
   /** What the server receives. */
@@ -39,6 +43,10 @@ export function isFollowOf({ follow, aircraft }: FollowEntry, { kind, key }: Fol
 
 export function hasBell(follow: StoredFollow): boolean {
   return follow.kind === 'airport' || follow.notifyDelay;
+}
+
+export function isExpired({ kind, startedAt }: StoredFollow, nowMs: number): boolean {
+  return kind !== 'airport' && nowMs - Date.parse(startedAt) >= FOLLOW_LIFETIME_MS;
 }
 
 export function createEntry({ title, aircraft, ...subject }: FollowSubject, id: string, nowMs: number): FollowEntry {

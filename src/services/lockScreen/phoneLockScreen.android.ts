@@ -48,7 +48,7 @@ function getLink(notification: Notification | undefined): string | null {
 }
 
 export function createPhoneLockScreen(): LockScreen {
-  // Since Android 14 an ongoing notification can be swiped away; its scheduled version must not bring it back.
+  // Since Android 14 an ongoing notification can be swiped away; its scheduled version must not display it again.
   subscribeToNotifyKitEvents(async ({ type, detail }) => {
     const id = detail.notification?.id;
     if (type === EventType.DISMISSED && id?.startsWith(FOLLOW_CARD_ID_PREFIX))

@@ -43,7 +43,7 @@ async function showTimeoutNotification(): Promise<void> {
 
 /**
  * Android has no push. While a flight or slot is followed, a foreground service keeps the process and its timers
- * alive, so the app's own sync goes on polling. Call this while the entry module is evaluated.
+ * alive, so the app's own sync continues to poll. Call this while the entry module is evaluated.
  */
 export function createForegroundServiceGateway(): PushGateway {
   /** The follows that the service runs for; empty while it is not running. */

@@ -2,7 +2,7 @@ import { HOUR_MS } from '@/lib/format/time';
 import type { FollowCard } from '@/services/api/generated';
 import type { LockScreen } from '@/services/lockScreen/lockScreen';
 import { getNowMs } from '../clockStore';
-import { useSettingsStore } from '../settingsStore';
+import { getCardPalette } from './cardPalette';
 import { useDeliveryStore } from './deliveryStore';
 import { findEntry, getEntries, updateEntry } from './followStore';
 
@@ -13,7 +13,7 @@ const MAX_CARD_AGE_MS = 8 * HOUR_MS;
 export async function drawCard(lockScreen: LockScreen, followId: string): Promise<void> {
   const entry = findEntry(followId);
   if (!entry?.card || !entry.follow.showCard) return;
-  const card = applyPalette(entry.card, useSettingsStore.getState().theme);
+  const card = applyPalette(entry.card, getCardPalette());
 
   const isStartDue = entry.cardStartedAtMs === null || getNowMs() - entry.cardStartedAtMs >= MAX_CARD_AGE_MS;
   if (!isStartDue) await lockScreen.updateCard(card, { mayBeLate: useDeliveryStore.getState().mayBeLate });

@@ -2,7 +2,7 @@ import { getApiFailure } from '@/services/api/apiClient';
 import type { Follow } from '@/services/api/generated';
 import type { AppServices } from '@/services/appServices';
 import { FAILED_REGISTRATION, type PushToken, type RegistrationResult } from '@/services/push/pushGateway';
-import { useSettingsStore } from '../settingsStore';
+import { getCardPalette } from './cardPalette';
 import { useDeliveryStore } from './deliveryStore';
 import { adoptState, getEntries, useFollowStore } from './followStore';
 
@@ -37,7 +37,7 @@ async function sendRegistration(
   const previousValue = useFollowStore.getState().registeredToken?.value;
   const { pushToStartToken, activities } = await lockScreen.getActivityTokens();
   const result = await pushGateway.register(token, follows, {
-    palette: useSettingsStore.getState().theme,
+    palette: getCardPalette(),
     previousToken: previousValue === token?.value ? undefined : previousValue,
     pushToStartToken,
     activities: activities.filter(({ followId }) => follows.some(({ id }) => id === followId)),

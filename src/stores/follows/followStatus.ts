@@ -1,5 +1,5 @@
 import { noop } from 'es-toolkit';
-import type { FollowEntry } from '@/lib/follows/followEntry';
+import { isExpired, type FollowEntry } from '@/lib/follows/followEntry';
 import { MINUTE_MS } from '@/lib/format/time';
 import { fetchFollowStatuses } from '@/services/api/followsApi';
 import type { FollowStatus } from '@/services/api/generated';
@@ -9,7 +9,7 @@ import { getNowMs } from '../clockStore';
 import { findAirframe } from '../history/airframeStore';
 import { addToHistory } from '../history/historyActions';
 import { refreshRecentLegs } from '../history/refreshHistory';
-import { useSettingsStore } from '../settingsStore';
+import { getCardPalette } from './cardPalette';
 import { drawCard } from './followCards';
 import { adoptState, findEntry, removeEntry, updateEntry } from './followStore';
 
@@ -20,11 +20,15 @@ const RETRY_INTERVAL_MS = MINUTE_MS;
 /** Requests and applies the status of `entries`, and returns the time of their next check. Never rejects. */
 export async function checkFollows(services: AppServices, entries: FollowEntry[], notifier: Notifier): Promise<number> {
   if (entries.length === 0) return Infinity;
-  const request = { palette: useSettingsStore.getState().theme, follows: entries.map(({ follow }) => follow) };
+  const request = { palette: getCardPalette(), follows: entries.map(({ follow }) => follow) };
   const statuses = await fetchFollowStatuses(services.api, request).catch(() => null);
-  if (!statuses) return getNowMs() + RETRY_INTERVAL_MS;
+  if (!statuses) {
+    // Without this, an unreachable server would keep the follows, and Android's service, running indefinitely.
+    entries.filter(({ follow }) => isExpired(follow, getNowMs())).forEach(({ follow }) => removeEntry(follow.id));
+    return getNowMs() + RETRY_INTERVAL_MS;
+  }
 
-  // A follow whose native call fails keeps its state, so the next check repeats it. The others go on.
+  // A follow whose native call fails keeps its state, so the next check repeats it. The others are unaffected.
   await Promise.allSettled(statuses.map((status) => applyStatus(services, status, notifier)));
   return Math.min(...statuses.map(({ nextCheckAt }) => Date.parse(nextCheckAt)));
 }

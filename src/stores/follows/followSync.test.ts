@@ -1,4 +1,4 @@
-import { parseFlightNumberSubject } from '@/lib/follows/subjects';
+import { getAirportSubject, parseFlightNumberSubject } from '@/lib/follows/subjects';
 import { buildFollowState, buildNotification, seedFollow } from '../../../test/builders/follows';
 import { createFollowsServer } from '../../../test/createFollowsServer';
 import { TEST_PUSH_TOKEN } from '../../../test/createTestServices';
@@ -115,6 +115,21 @@ describe('while the app notifies', () => {
     await syncFollows(services);
     expect(getEntries()).toEqual([]);
     expect(services.lockScreen.store.getState().activities).toMatchObject([{ dismissesAtMs: expect.any(Number) }]);
+  });
+});
+
+describe('while the server is unreachable', () => {
+  it.each([
+    ['keeps a flight follow', 35, parseFlightNumberSubject('KL1002'), 1],
+    ['removes a flight follow', 37, parseFlightNumberSubject('KL1002'), 0],
+    ['keeps an airport follow', 37, getAirportSubject('EHAM'), 1],
+  ])('%s that is %i hours old', async (_, ageHours, subject, expectedCount) => {
+    const id = seedFollow({ notifyDelay: true }, subject);
+    const startedAt = new Date(Date.now() - ageHours * 3_600_000).toISOString();
+    updateEntry(id, { follow: { ...findEntry(id).follow, startedAt } });
+    server.goOffline();
+    await syncFollows(services);
+    expect(getEntries()).toHaveLength(expectedCount);
   });
 });
 

@@ -13,7 +13,7 @@ interface TimedContent {
 
 /**
  * An id can be scheduled only once, so each entry is a notification of its own that times out when the next one is due.
- * A late alarm then leaves a gap, and never an old report that looks current.
+ * A late alarm leaves a gap after the first entry, and extends a later entry by the same delay.
  */
 function listTimedContents(timeline: AirportCardEntry[], palette: CardPalette): TimedContent[] {
   return timeline.map(({ card, startsAtMs }, index) => {
