@@ -1,7 +1,7 @@
 import { getFlightRow, getFocusCard, pinFlight, searchBoard } from './support/boardSteps';
 import { expect, test } from './support/fixtures';
 
-const BRIGHT_URGENT_COLOR = 'rgb(190, 38, 38)';
+const BRIGHT_URGENT_COLOR = 'rgb(186, 36, 36)';
 
 test('acceptance 6: a focus flight 4 minutes from TOBT has a red countdown that ticks every second', async ({
   app,

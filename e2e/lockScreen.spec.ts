@@ -8,7 +8,7 @@ import { followArrival } from './support/followSteps';
 import { getCard, openHomeScreen, openLockScreen } from './support/lockScreenSteps';
 import { expectCentered } from './support/mapSteps';
 
-const BRIGHT_URGENT_COLOR = 'rgb(190, 38, 38)';
+const BRIGHT_URGENT_COLOR = 'rgb(186, 36, 36)';
 const DIM_CARD_COLOR = 'rgb(20, 20, 27)';
 /** The background, card and muted colours. */
 const DIM_SURFACE_PATTERN = /rgb\((10, 10, 15|20, 20, 27|31, 31, 40)\)/;

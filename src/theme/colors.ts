@@ -35,7 +35,7 @@ const BRIGHT: Colors = {
   onAccent: '#FFFFFF',
   good: '#0A7038',
   info: '#135FC2',
-  urgent: '#BE2626',
+  urgent: '#BA2424',
   severe: '#A61E94',
   warning: '#935400',
   gate: '#FFD02B',

@@ -47,7 +47,7 @@ export function FollowCardLayout(
     accent: '#5B45E0',
     good: '#0A7038',
     warning: '#935400',
-    urgent: '#BE2626',
+    urgent: '#BA2424',
   };
   const GATE_COLOR = '#FFD02B';
   const MAX_LATE_MS = 12 * 60 * 60 * 1000;
