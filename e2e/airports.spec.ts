@@ -25,7 +25,7 @@ test('acceptance 1: pinning KJFK shows one card with an official ATIS', async ({
 
 test('acceptance 11: a launch in airplane mode shows cached data and the offline banner', async ({ app }) => {
   await openWithPins(app, ['EHAM']);
-  await app.setOffline(true);
+  await app.goOffline();
 
   await app.open();
 
@@ -34,7 +34,7 @@ test('acceptance 11: a launch in airplane mode shows cached data and the offline
 });
 
 test('acceptance 11: search works in airplane mode', async ({ app }) => {
-  await app.setOffline(true);
+  await app.goOffline();
   await app.open();
 
   await searchAirports(app, 'zurich');

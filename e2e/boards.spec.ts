@@ -1,7 +1,6 @@
 import { getFlightRow, getFocusCard, pinFlight, searchBoard } from './support/boardSteps';
+import { BRIGHT_URGENT_COLOR } from './support/colors';
 import { expect, test } from './support/fixtures';
-
-const BRIGHT_URGENT_COLOR = 'rgb(186, 36, 36)';
 
 test('acceptance 6: a focus flight 4 minutes from TOBT has a red countdown that ticks every second', async ({
   app,
@@ -29,7 +28,7 @@ test('a focus flight counts down after a relaunch without a connection', async (
   await app.open('/boards');
   await pinFlight(app, 'KL1017');
   await expect(app.page.getByRole('timer')).toBeVisible();
-  await app.setOffline(true);
+  await app.goOffline();
 
   await app.open('/boards');
 

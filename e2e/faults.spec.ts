@@ -92,7 +92,8 @@ test('a phone clock a year slow still marks an old ATIS', async ({ app, page }) 
 
   await app.open();
 
-  await expect(getAirportButton(app, 'EGLL')).toContainText(/Old · 1 h 1\d min/);
+  // The report is 77 minutes old when the simulation starts, and a reset keeps a start of up to 2 minutes ago.
+  await expect(getAirportButton(app, 'EGLL')).toContainText(/Old · 1 h [12]\d min/);
 });
 
 test('a phone clock a year fast still shows the age of a current ATIS', async ({ app, page }) => {

@@ -88,7 +88,7 @@ test('a tapped notification opens the boards while offline', async ({ app }) => 
   await app.sendScenario('POST', 'push/cycle');
   await expect.poll(() => getNotifications(app)).toMatchObject({ deliveryCount: 1 });
 
-  await app.setOffline(true);
+  await app.goOffline();
   await app.open();
   await (await openLockScreen(app)).getByTestId('notification').click();
   await expect(getFocusCard(app, 'KL1017')).toBeVisible();

@@ -3,15 +3,11 @@ import type { AppDriver } from './support/AppDriver';
 import { API_URL } from './support/addresses';
 import { seedPins } from './support/airportSteps';
 import { getFocusCard, pinFlight } from './support/boardSteps';
+import { BRIGHT_URGENT_COLOR, DIM_CARD_COLOR, DIM_SURFACE_PATTERN } from './support/colors';
 import { expect, test } from './support/fixtures';
 import { followArrival } from './support/followSteps';
 import { getCard, openHomeScreen, openLockScreen } from './support/lockScreenSteps';
 import { expectCentered } from './support/mapSteps';
-
-const BRIGHT_URGENT_COLOR = 'rgb(186, 36, 36)';
-const DIM_CARD_COLOR = 'rgb(20, 20, 27)';
-/** The background, card and muted colours. */
-const DIM_SURFACE_PATTERN = /rgb\((10, 10, 15|20, 20, 27|31, 31, 40)\)/;
 
 /** Returns the colour of the nearest opaque surface behind `element`. */
 function getSurfaceColor(element: Locator): Promise<string | undefined> {
@@ -58,7 +54,7 @@ test('acceptance 9: a flight card opens the map at the aircraft', async ({ app, 
 
 test('acceptance 9: a flight card opens the last known position after a relaunch offline', async ({ app, page }) => {
   await followArrival(app);
-  await app.setOffline(true);
+  await app.goOffline();
   await app.open('/');
 
   await getCard(await openLockScreen(app), 'KL1002').click();

@@ -25,7 +25,7 @@ test('a codeshare number opens the operating flight with the board’s times', a
 
 test('a link opens the last known position from a cold start while offline', async ({ app, page }) => {
   const seenAt = new Date(Date.now() - 20.5 * 60_000).toISOString();
-  await app.setOffline(true);
+  await app.goOffline();
   await app.open(`/map?icao24=484a12&lat=52.1&lon=2.5&seenAt=${seenAt}`);
   await expect(app.getText('last seen 20 min ago')).toBeVisible();
   await expectCentered(app, page.getByTestId('aircraft-selectedExpired'));

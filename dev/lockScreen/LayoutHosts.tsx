@@ -36,7 +36,7 @@ function useActivityLayout({ props }: FollowCard): LiveActivityLayout {
   return renderFollowCardLayout(props, { colorScheme: useSystemColorScheme(), isStale });
 }
 
-/** Does the system's part: it draws the container that `root` asks for, and opens its link. */
+/** Draws the container that the modifiers of `root` describe and opens its link, as iOS does. */
 function LayoutContainer({
   root,
   style,

@@ -11,7 +11,7 @@ import { usePaletteName } from '@/theme/themeContext';
 
 import { getViewPoint } from './svgPaths';
 
-type Placed<Marker, Argument> = Marker & { viewport: MapViewport; onPress?: (argument: Argument) => void };
+type MarkerProps<Marker, Argument> = Marker & { viewport: MapViewport; onPress?: (argument: Argument) => void };
 
 /** Smaller than the image, so that a mouse picks the right one of two close aircraft. */
 const AIRCRAFT_TARGET_SIZE_PT = 26;
@@ -22,7 +22,7 @@ function getCenteredBox(viewport: MapViewport, position: Coordinates, sizePt: nu
   return { left: x - sizePt / 2, top: y - sizePt / 2, width: sizePt, height: sizePt };
 }
 
-export const SvgAircraft = memo(function SvgAircraft(props: Placed<AircraftMarker, string>): ReactElement {
+export const SvgAircraft = memo(function SvgAircraft(props: MarkerProps<AircraftMarker, string>): ReactElement {
   const { icao24, name, trackDeg, symbol, viewport, onPress } = props;
   return (
     <Touchable
@@ -38,7 +38,7 @@ export const SvgAircraft = memo(function SvgAircraft(props: Placed<AircraftMarke
   );
 });
 
-export const SvgCluster = memo(function SvgCluster(props: Placed<ClusterMarker, Coordinates>): ReactElement {
+export const SvgCluster = memo(function SvgCluster(props: MarkerProps<ClusterMarker, Coordinates>): ReactElement {
   const { lat, lon, aircraftCount, viewport, onPress } = props;
   return (
     <Touchable
@@ -51,7 +51,7 @@ export const SvgCluster = memo(function SvgCluster(props: Placed<ClusterMarker, 
   );
 });
 
-export const SvgLabel = memo(function SvgLabel(props: Placed<LabelMarker, string>): ReactElement {
+export const SvgLabel = memo(function SvgLabel(props: MarkerProps<LabelMarker, string>): ReactElement {
   const { x, y } = getViewPoint(props.viewport, props);
   return (
     <View style={[styles.label, { left: x - LABEL_BOX.width / 2, top: y - LABEL_BOX.height }]}>

@@ -34,7 +34,7 @@ function readTouches({ nativeEvent }: GestureResponderEvent): Touches {
   };
 }
 
-/** Zooms so that the place at `focus`, an offset from the centre, stays where it is. */
+/** Zooms so that the position at `focus`, an offset from the centre, stays where it is. */
 function zoomCamera(camera: MapCamera, zoomDelta: number, focus: ScreenOffset): MapCamera {
   const zoom = clamp(camera.zoom + zoomDelta, MIN_ZOOM, MAX_ZOOM);
   return panCamera({ center: panCamera(camera, focus).center, zoom }, { x: -focus.x, y: -focus.y });

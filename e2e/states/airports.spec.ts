@@ -37,12 +37,12 @@ defineScreenStates('airports', {
   'missing-and-old': (app) => openList(app, ['EHRD', 'LPMA', 'LFPG', 'EHHV']),
   offline: async (app) => {
     await openList(app, TYPICAL_CODES);
-    await app.setOffline(true);
+    await app.goOffline();
     await app.open();
     await expect(app.getText(/^Offline – showing/).first()).toBeVisible();
   },
   'offline-without-cache': async (app) => {
-    await app.setOffline(true);
+    await app.goOffline();
     await openList(app, TYPICAL_CODES);
   },
   failed: async (app) => {

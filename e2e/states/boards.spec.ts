@@ -80,7 +80,7 @@ defineScreenStates('boards', {
     await focusFlight(app, 'KL1017', 'Time to TOBT');
   },
   offline: async (app) => {
-    await app.setOffline(true);
+    await app.goOffline();
     await openBoards(app, 'You’re offline');
   },
   narrow: async (app) => {

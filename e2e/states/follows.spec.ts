@@ -13,12 +13,7 @@ import { defineScreenStates, setLargeText, setNarrowWindow } from '../support/sc
 /** Call before `open`. */
 async function seedAirportFollows(app: AppDriver, icaoCodes: string[]): Promise<void> {
   const entries = icaoCodes.map((icao) => createEntry(getAirportSubject(icao), randomUUID(), Date.now()));
-  await app.page.addInitScript(
-    (storedFollows) => {
-      if (localStorage.getItem('follows') === null) localStorage.setItem('follows', storedFollows);
-    },
-    JSON.stringify({ version: 1, data: { entries, defaultThresholdMin: 15, registeredToken: null } }),
-  );
+  await app.seedStorage('follows', { entries, defaultThresholdMin: 15, registeredToken: null });
 }
 
 async function openDelaySheet(app: AppDriver, detailChanges: object = {}): Promise<void> {
@@ -89,7 +84,7 @@ defineScreenStates('follows', {
   },
   'list-collapsed-offline': async (app) => {
     await seedAirportFollows(app, ['EHAM', 'EGLL', 'KJFK', 'VHHH', 'CYYZ']);
-    await app.setOffline(true);
+    await app.goOffline();
     await app.open();
     await expect(app.getButton('Show all 5')).toBeVisible();
   },

@@ -1,12 +1,12 @@
 import type { Airframe } from '@/lib/history/airframe';
 import type { AircraftPosition, Leg } from '@/services/api/generated';
+import { DAY_MS } from '../../src/lib/format/time';
 import type { AppDriver } from '../support/AppDriver';
 import { API_URL } from '../support/addresses';
 import { expect } from '../support/fixtures';
 import { getAirframeCard, getLegCards } from '../support/historySteps';
 import { defineScreenStates, setLargeText, setNarrowWindow, setWindowHeight } from '../support/screenStates';
 
-const DAY_MS = 86_400_000;
 const ARRIVAL = { icao24: '484a12', registration: 'PH-BXA', type: 'B738' };
 const ARRIVAL_LEGS_URL = `${API_URL}/aircraft/${ARRIVAL.icao24}/legs`;
 
@@ -20,10 +20,7 @@ async function openHistory(app: AppDriver, entries: Partial<Airframe>[] = [ARRIV
     latestLeg: null,
     ...entry,
   }));
-  await app.page.addInitScript(
-    (text) => localStorage.setItem('airframes', localStorage.getItem('airframes') ?? text),
-    JSON.stringify({ version: 1, data: { airframes } }),
-  );
+  await app.seedStorage('airframes', { airframes });
   await app.open('/history');
 }
 
@@ -88,7 +85,7 @@ defineScreenStates('history', {
   },
   loaded: (app) => openBusyHistory(app),
   async offline(app) {
-    await app.setOffline(true);
+    await app.goOffline();
     await openHistory(app);
     await expect(app.getText('Couldn’t update flights')).toBeVisible();
   },
@@ -122,7 +119,7 @@ defineScreenStates('airframe', {
   },
   async offline(app) {
     await openLegs(app);
-    await app.setOffline(true);
+    await app.goOffline();
     await app.open('/history');
     await getAirframeCard(app).click();
     await expect(app.getText(/^Offline – updated/)).toBeVisible();

@@ -37,7 +37,7 @@ defineScreenStates('map', {
   },
   async offline(app) {
     await openTraffic(app);
-    await app.setOffline(true);
+    await app.goOffline();
     await expect(app.getText('Offline – traffic is not updating')).toBeVisible();
   },
   async failed(app) {
@@ -79,7 +79,7 @@ defineScreenStates('aircraft', {
     await expect(app.getText('PH-BXA · Boeing 737-800')).toBeVisible();
   },
   async 'last-known-offline'(app) {
-    await app.setOffline(true);
+    await app.goOffline();
     await app.open(`/map?icao24=484a12&lat=52.1&lon=3.4&seenAt=${new Date(Date.now() - 25 * 60_000).toISOString()}`);
     await expect(app.getText('Couldn’t update this flight')).toBeVisible();
   },

@@ -38,9 +38,18 @@ export class AppDriver {
   }
 
   /** Airplane mode: API requests fail, while the app, which a phone has installed, still loads. */
-  async setOffline(isOffline: boolean): Promise<void> {
-    if (isOffline) await this.page.route(`${API_URL}/**`, (route) => route.abort('internetdisconnected'));
-    else await this.page.unroute(`${API_URL}/**`);
+  async goOffline(): Promise<void> {
+    await this.page.route(`${API_URL}/**`, (route) => route.abort('internetdisconnected'));
+  }
+
+  /** Call before `open`. Stores `data` under `key` as an earlier launch would have, unless the key exists. */
+  async seedStorage(key: string, data: object): Promise<void> {
+    await this.page.addInitScript(
+      (entry) => {
+        if (localStorage.getItem(entry.key) === null) localStorage.setItem(entry.key, entry.text);
+      },
+      { key, text: JSON.stringify({ version: 1, data }) },
+    );
   }
 
   /** Leaves requests whose path starts with `pathPrefix` unanswered, for loading states. */

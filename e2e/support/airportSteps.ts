@@ -21,10 +21,5 @@ export async function pinThroughSearch(app: AppDriver, icao: string): Promise<vo
 /** Call before `open`. Stores the pins as an earlier launch would have left them. */
 export async function seedPins(app: AppDriver, icaoCodes: string[]): Promise<void> {
   const data = { tableVersion: AIRPORT_TABLE_VERSION, airports: icaoCodes.map(findAirport) };
-  await app.page.addInitScript(
-    (storedPins) => {
-      if (localStorage.getItem('pins') === null) localStorage.setItem('pins', storedPins);
-    },
-    JSON.stringify({ version: 1, data }),
-  );
+  await app.seedStorage('pins', data);
 }

@@ -33,10 +33,7 @@ export async function selectTafHour(app: AppDriver, hourIndex: number): Promise<
 /** Call before `open`. Stores personal limits as Settings would have left them. */
 export async function seedLimits(app: AppDriver, limits: Record<string, number>): Promise<void> {
   const data = { crosswindKt: null, tailwindKt: null, ceilingFt: null, visibilityM: null, ...limits };
-  await app.page.addInitScript(
-    (storedLimits) => localStorage.setItem('limits', storedLimits),
-    JSON.stringify({ version: 1, data }),
-  );
+  await app.seedStorage('limits', data);
 }
 
 /** Reads the airport's current letter, has the server issue the next one, and opens the airport again. */

@@ -4,7 +4,8 @@ import { buildBoardRecord } from '../src/schiphol/schiphol.fixture.js';
 import { type BoardRecord, SchipholSources } from '../src/schiphol/schiphol.sources.js';
 import { buildReadsbAircraft } from '../src/traffic/providers/readsb.fixture.js';
 import { buildFlight, getAirport } from '../src/traffic/traffic.fixture.js';
-import { advanceClock, buildTraceFile, startTrafficApp } from './support/traffic-upstream.js';
+import { advanceClock } from './support/clock.js';
+import { buildTraceFile, startTrafficApp } from './support/traffic-upstream.js';
 
 const TRACE_PATH = '/1/trace/full/484a12';
 const FLY_ITALY_ENV = { ADSB_PROVIDER: 'flyitalyadsb', ADSB_API_KEY: 'test-key' };

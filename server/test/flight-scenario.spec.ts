@@ -1,19 +1,19 @@
 import { describe, expect, it } from 'vitest';
 import { SimulatedFlightsModule } from '../dev/flights/simulated-flights.module.js';
 import type { SlotFlight } from '../src/schiphol/schiphol.schema.js';
+import { setCurrentTime } from './support/clock.js';
 import { startApp } from './support/start-app.js';
-import { setCurrentTime } from './support/weather-providers.js';
 
 async function startSimulation() {
   setCurrentTime();
   const { app } = await startApp({ sources: { traffic: SimulatedFlightsModule, schiphol: SimulatedFlightsModule } });
-  const post = (path: string, payload: object = {}) =>
+  const postScenario = (path: string, payload: object = {}) =>
     app.inject({ method: 'POST', url: `/dev/scenario/${path}`, payload });
   const changeFlight = async (path: string, change: object): Promise<SlotFlight> => {
-    const { flightId } = (await post(path, change)).json();
+    const { flightId } = (await postScenario(path, change)).json();
     return (await app.inject(`/schiphol/boards?tab=focus&flightIds=${flightId}`)).json()[0];
   };
-  return { app, post, changeFlight };
+  return { app, postScenario, changeFlight };
 }
 
 describe('the flight scenario routes', () => {
@@ -43,11 +43,11 @@ describe('the flight scenario routes', () => {
   });
 
   it('land an aircraft whose trace is cached', async () => {
-    const { app, post } = await startSimulation();
+    const { app, postScenario } = await startSimulation();
     await app.inject({ method: 'PUT', url: '/dev/scenario/arrival', payload: { phase: 'cruise' } });
     await app.inject('/aircraft/484a12/legs');
 
-    await post('arrival', { phase: 'landed' });
+    await postScenario('arrival', { phase: 'landed' });
 
     expect((await app.inject('/aircraft/484a12/legs')).json()).toMatchObject([
       { toIcao: 'EHAM', state: 'landed', onAt: expect.any(String) },
@@ -61,18 +61,18 @@ describe('the flight scenario routes', () => {
   });
 
   it('are undone by a reset', async () => {
-    const { post, changeFlight } = await startSimulation();
+    const { postScenario, changeFlight } = await startSimulation();
     await changeFlight('departure', { isCancelled: true });
 
-    await post('reset');
+    await postScenario('reset');
 
     expect(await changeFlight('departure', {})).toMatchObject({ status: 'boarding' });
   });
 
   it('fill the focus tab with at least 1,500 flights', async () => {
-    const { app, post } = await startSimulation();
+    const { app, postScenario } = await startSimulation();
 
-    await post('sources', { board: 'large' });
+    await postScenario('sources', { board: 'large' });
 
     expect((await app.inject('/schiphol/boards?tab=focus')).json().length).toBeGreaterThanOrEqual(1500);
   });

@@ -50,7 +50,7 @@ describe('a database outage', () => {
     ]);
   });
 
-  it('ends unaided after open connections were lost', async () => {
+  it('ends automatically after open connections were lost', async () => {
     const { proxy, getDatabaseState } = await startAppBehindProxy({ isReachable: true });
     proxy.setReachable(false);
     await expect.poll(getDatabaseState).toBe('failing');

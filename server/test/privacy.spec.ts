@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { SIMULATED_SOURCES } from '../dev/simulated-sources.js';
 import { WeatherService } from '../src/weather/weather.service.js';
+import { setCurrentTime } from './support/clock.js';
 import { createInjectOptions, SAMPLE_REQUESTS, SAMPLE_TOKEN } from './support/sample-requests.js';
 import { startApp } from './support/start-app.js';
 import { createTestDatabase, runQuery } from './support/test-database.js';
 import { startUpstreamServer } from './support/upstream-server.js';
-import { setCurrentTime } from './support/weather-providers.js';
 
 /** Reserved for documentation; it only labels injected requests. */
 const CLIENT_ADDRESS = '203.0.113.77';

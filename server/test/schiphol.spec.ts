@@ -1,10 +1,11 @@
 import { range } from 'es-toolkit';
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { BoardService } from '../src/schiphol/board/board.service.js';
 import { buildFlightRow, startPublicFlightsServer } from '../src/schiphol/public-flights/public-flights.fixture.js';
 import { buildCdmPage } from '../src/schiphol/schiphol.fixture.js';
+import { setCurrentTime } from './support/clock.js';
 import { startApp } from './support/start-app.js';
-import { setFault, UPSTREAM_FAULTS } from './support/upstream-faults.js';
+import { SERVER_ERROR, setFault, UPSTREAM_FAULTS } from './support/upstream-faults.js';
 import { startUpstreamServer } from './support/upstream-server.js';
 
 const START_TIME = '2027-01-10T13:00:00.000Z';
@@ -30,8 +31,7 @@ async function startSchiphol(rows = [buildFlightRow()], env: Record<string, stri
   return { app, api, cdm, boards, getFlights };
 }
 
-beforeEach(() => void vi.useFakeTimers({ toFake: ['Date'], now: Date.parse(START_TIME) }));
-afterEach(() => void vi.useRealTimers());
+beforeEach(() => setCurrentTime(START_TIME));
 
 describe('GET /schiphol/boards', () => {
   it('lists the named flights first, with their city and slot times', async () => {
@@ -109,7 +109,7 @@ describe('a failing board feed', () => {
   it.each(UPSTREAM_FAULTS)('keeps the last board with its true age after $name', async (fault) => {
     const { api, boards, getFlights } = await startSchiphol();
     setFault(api.server, fault);
-    vi.setSystemTime('2027-01-10T13:01Z');
+    setCurrentTime('2027-01-10T13:01Z');
 
     await boards.reload();
 
@@ -133,7 +133,7 @@ describe('a failing slot time source', () => {
     const { cdm, getFlights } = await startSchiphol();
     await getFlights();
     setFault(cdm, fault);
-    vi.setSystemTime('2027-01-10T13:01Z');
+    setCurrentTime('2027-01-10T13:01Z');
 
     expect(await getFlights()).toMatchObject([{ tobt: '2027-01-10T13:11:00.000Z', slotFetchedAt: START_TIME }]);
   });
@@ -142,17 +142,17 @@ describe('a failing slot time source', () => {
     const { cdm, getFlights } = await startSchiphol();
     await getFlights();
     cdm.fault = UPSTREAM_FAULTS.find(({ name }) => name === 'an HTML error page')!;
-    vi.setSystemTime('2027-01-10T13:05Z');
+    setCurrentTime('2027-01-10T13:05Z');
 
     expect(await getFlights()).toMatchObject([{ flightNo: 'KL1017', tobt: null }]);
   });
 
   it('is queried again after its backoff', async () => {
     const { cdm, getFlights } = await startSchiphol();
-    cdm.fault = UPSTREAM_FAULTS.find(({ name }) => name === 'status 500')!;
+    cdm.fault = SERVER_ERROR;
     await getFlights();
     cdm.fault = null;
-    vi.setSystemTime('2027-01-10T13:01Z');
+    setCurrentTime('2027-01-10T13:01Z');
 
     expect(await getFlights()).toMatchObject([{ tobt: '2027-01-10T13:11:00.000Z' }]);
   });

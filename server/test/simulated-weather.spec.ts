@@ -4,8 +4,8 @@ import { getRunwaysInUse } from '../dev/weather/simulated-conditions.js';
 import { AirportsService } from '../src/airports/airports.service.js';
 import type { AirportWeather } from '../src/weather/weather.schema.js';
 import { WeatherService } from '../src/weather/weather.service.js';
+import { setCurrentTime } from './support/clock.js';
 import { startApp } from './support/start-app.js';
-import { setCurrentTime } from './support/weather-providers.js';
 
 async function startSimulation() {
   setCurrentTime('2027-01-31T23:50:00Z');
@@ -26,6 +26,7 @@ describe('simulated weather', () => {
   });
 
   it('names in each ATIS the runways that the simulated traffic uses', async () => {
+    expect.hasAssertions();
     const { app } = await startSimulation();
     const largeAirports = app.get(AirportsService).listAll().slice(0, 300);
 

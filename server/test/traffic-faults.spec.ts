@@ -2,7 +2,8 @@ import { describe, expect, it } from 'vitest';
 import { ObservationService } from '../src/traffic/observation.service.js';
 import { buildReadsbAircraft } from '../src/traffic/providers/readsb.fixture.js';
 import { buildFlight, buildPosition, getAirport } from '../src/traffic/traffic.fixture.js';
-import { advanceClock, buildTraceFile, startTrafficApp } from './support/traffic-upstream.js';
+import { advanceClock } from './support/clock.js';
+import { buildTraceFile, startTrafficApp } from './support/traffic-upstream.js';
 import { RETRY_AFTER_SECONDS, setFault, UPSTREAM_FAULTS } from './support/upstream-faults.js';
 
 const TRAFFIC_URL = '/traffic?lat=52.25&lon=4.75&nm=50';
@@ -18,12 +19,20 @@ function startProvider(stops: unknown[] = STOPS) {
 }
 
 describe.each(UPSTREAM_FAULTS)('after $name', (fault) => {
-  it('the map keeps the last positions with their true time, and recovers', async () => {
+  it('the map keeps the last positions with their true time', async () => {
     const { app, upstream } = await startProvider();
     await app.inject(TRAFFIC_URL);
     setFault(upstream, fault);
     advanceClock(30);
     expect((await app.inject(TRAFFIC_URL)).json()).toMatchObject([{ seenAt: '2027-01-10T09:59:58Z' }]);
+  });
+
+  it('the map has new positions once the provider recovers', async () => {
+    const { app, upstream } = await startProvider();
+    await app.inject(TRAFFIC_URL);
+    setFault(upstream, fault);
+    advanceClock(30);
+    await app.inject(TRAFFIC_URL);
 
     setFault(upstream, null);
     advanceClock(RETRY_AFTER_SECONDS);

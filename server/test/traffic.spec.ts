@@ -3,7 +3,8 @@ import { describe, expect, it } from 'vitest';
 import { ObservationService } from '../src/traffic/observation.service.js';
 import { buildReadsbAircraft } from '../src/traffic/providers/readsb.fixture.js';
 import { buildFinalSample } from '../src/traffic/traffic.fixture.js';
-import { advanceClock, startTrafficApp } from './support/traffic-upstream.js';
+import { advanceClock } from './support/clock.js';
+import { startTrafficApp } from './support/traffic-upstream.js';
 
 const SCHIPHOL_URL = '/traffic?lat=52.25&lon=4.75&nm=50';
 const aircraft = [buildReadsbAircraft()];

@@ -2,8 +2,8 @@ import { gzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
 import { UpstreamClient } from '../src/upstream/upstream-client.js';
+import { setCurrentTime } from './support/clock.js';
 import { createJsonReply, startUpstreamServer, type UpstreamReply } from './support/upstream-server.js';
-import { setCurrentTime } from './support/weather-providers.js';
 
 const client = new UpstreamClient({ timeoutMs: 10_000, maxBytes: 1000 });
 

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { buildRawAtis } from '../src/weather/weather.fixture.js';
+import { setCurrentTime } from './support/clock.js';
 import { SERVER_ERROR } from './support/upstream-faults.js';
-import { setCurrentTime, startWeatherApp } from './support/weather-providers.js';
+import { startWeatherApp } from './support/weather-providers.js';
 
 const TORONTO_REPORTS = {
   atisCanada: [buildRawAtis({ icao: 'CYYZ', letter: 'C' })],

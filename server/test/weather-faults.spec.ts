@@ -2,8 +2,9 @@ import { describe, expect, it } from 'vitest';
 import type { Health } from '../src/health/health.schema.js';
 import { buildRawAtis, buildRawMetar, buildRawTaf } from '../src/weather/weather.fixture.js';
 import type { AirportWeather } from '../src/weather/weather.schema.js';
+import { setCurrentTime } from './support/clock.js';
 import { HANG, setFault, UPSTREAM_FAULTS } from './support/upstream-faults.js';
-import { type FeedName, type PublishedReports, setCurrentTime, startWeatherApp } from './support/weather-providers.js';
+import { type FeedName, type PublishedReports, startWeatherApp } from './support/weather-providers.js';
 
 const TEN_MINUTES_LATER = '2027-01-10T12:40:00Z';
 

@@ -7,6 +7,7 @@ import { MetarSource } from '../src/weather/providers/metar.source.js';
 import { NavCanadaAtisSource } from '../src/weather/providers/nav-canada-atis.source.js';
 import { TafSource } from '../src/weather/providers/taf.source.js';
 import { buildRawAtis, buildRawMetar, buildRawTaf } from '../src/weather/weather.fixture.js';
+import { setCurrentTime } from './support/clock.js';
 import { createJsonReply, startUpstreamServer, type UpstreamReply } from './support/upstream-server.js';
 import {
   createHongKongReply,
@@ -17,7 +18,6 @@ import {
   formatMetarRow,
   formatNavCanadaRecord,
   formatTafElement,
-  setCurrentTime,
 } from './support/weather-providers.js';
 
 const client = new UpstreamClient({ timeoutMs: 10_000, maxBytes: 1_000_000 });

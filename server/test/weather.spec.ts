@@ -2,7 +2,8 @@ import { gunzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
 import { buildRawAtis, buildRawMetar, buildRawTaf } from '../src/weather/weather.fixture.js';
 import { WeatherService } from '../src/weather/weather.service.js';
-import { NOW, setCurrentTime, startWeatherApp } from './support/weather-providers.js';
+import { NOW, setCurrentTime } from './support/clock.js';
+import { startWeatherApp } from './support/weather-providers.js';
 
 const EHAM_URL = '/airport/EHAM/weather';
 const NEWER_METAR = buildRawMetar({ raw: 'METAR EHAM 101230Z 27005KT CAVOK 09/07 Q1003', observedAt: NOW });

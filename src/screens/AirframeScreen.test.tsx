@@ -34,6 +34,11 @@ async function renderAirframe(legsReply: unknown, { airframe = buildAirframe(), 
   return result;
 }
 
+async function renderStoredLegOffline() {
+  await writeLegDay('484a12', { ...createEmptyDay('2027-01-10'), legs: [buildLegInFlight('10:00', '10:20')] });
+  await renderAirframe(undefined, { airframe: buildAirframe({ refreshedAtMs: Date.parse('2027-01-10T10:20:00Z') }) });
+}
+
 /** Replies with a leg on 2 January, and with none on other days. */
 function replyWithEarlierLeg({ params }: { params?: { date: string } }) {
   return params?.date === '2027-01-02' ? [buildLeg('01-02 10:00', '01-02 10:45')] : [];
@@ -69,10 +74,13 @@ describe('AirframeScreen', () => {
     expect(getLegCard()).toHaveTextContent(/On 14:01/);
   });
 
-  it('shows stored legs offline with their age, and no longer as in flight', async () => {
-    await writeLegDay('484a12', { ...createEmptyDay('2027-01-10'), legs: [buildLegInFlight('10:00', '10:20')] });
-    await renderAirframe(undefined, { airframe: buildAirframe({ refreshedAtMs: Date.parse('2027-01-10T10:20:00Z') }) });
+  it('shows the age of the stored legs while offline', async () => {
+    await renderStoredLegOffline();
     expect(screen.getByText('Offline – updated 2 h 40 min ago')).toBeOnTheScreen();
+  });
+
+  it('no longer shows an old stored leg as in flight', async () => {
+    await renderStoredLegOffline();
     expect(getLegCard()).toHaveTextContent(/Not updated/);
   });
 

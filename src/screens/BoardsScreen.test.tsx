@@ -39,10 +39,11 @@ function renderFocusFlight(overrides: Partial<SlotFlight> = {}, slotTimes: Parti
 }
 
 const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
-const press = async (role: string, name: string | RegExp) => fireEvent.press(await screen.findByRole(role, { name }));
+const pressControl = async (role: string, name: string | RegExp) =>
+  fireEvent.press(await screen.findByRole(role, { name }));
 
-async function search(query: string) {
-  await press('button', 'Search flights');
+async function searchBoard(query: string) {
+  await pressControl('button', 'Search flights');
   await fireEvent.changeText(screen.getByPlaceholderText('Flight, city or registration'), query);
 }
 
@@ -60,7 +61,7 @@ describe('rows', () => {
   it('shows the belt on the Arrived tab', async () => {
     await renderBoards(serveBoards({ arrived: [buildSlotFlight({ direction: 'arr', status: 'landed', belt: '15' })] }));
 
-    await press('radio', 'Arrived');
+    await pressControl('radio', 'Arrived');
 
     expect(await screen.findByRole('button', { name: /London.*Landed.*Belt.?15/ })).toBeOnTheScreen();
   });
@@ -68,7 +69,7 @@ describe('rows', () => {
   it('switches from upcoming departures to upcoming arrivals', async () => {
     await renderBoards([buildSlotFlight(), buildSlotFlight({ flightNo: 'KL1002', direction: 'arr' })]);
 
-    await press('radio', 'Next arrivals');
+    await pressControl('radio', 'Next arrivals');
 
     expect(screen.getAllByRole('button', { name: /^Pin / })).toEqual([
       screen.getByRole('button', { name: 'Pin KL1002' }),
@@ -80,7 +81,7 @@ describe('rows', () => {
       routes: { 'GET /aircraft': [buildAircraftPosition()] },
     });
 
-    await press('button', /KL1017 London/);
+    await pressControl('button', /KL1017 London/);
     await advanceTime(0);
 
     expect(navigation.getCurrentRoute()?.params).toMatchObject({ screen: 'Map', params: { icao24: '484a12' } });
@@ -92,7 +93,7 @@ describe('rows', () => {
   ])('says so when the aircraft is %s', async (_, reply, expectedText) => {
     await renderBoards([buildSlotFlight()], { routes: { 'GET /aircraft': reply } });
 
-    await press('button', /KL1017 London/);
+    await pressControl('button', /KL1017 London/);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
@@ -102,7 +103,7 @@ describe('search', () => {
   it('finds the last of 1,500 flights', async () => {
     await renderBoards(range(1500).map((index) => buildSlotFlight({ flightNo: `KL${1000 + index}` })));
 
-    await search('kl 2499');
+    await searchBoard('kl 2499');
 
     expect(await screen.findByRole('button', { name: 'Pin KL2499' })).toBeOnTheScreen();
   });
@@ -110,9 +111,9 @@ describe('search', () => {
   it('carries a search without a result over to another board', async () => {
     const landed = buildSlotFlight({ flightNo: 'KL1002', direction: 'arr', status: 'landed' });
     await renderBoards(serveBoards({ focus: [buildSlotFlight()], arrived: [landed] }));
-    await search('KL1002');
+    await searchBoard('KL1002');
 
-    await press('button', 'Search arrived flights');
+    await pressControl('button', 'Search arrived flights');
 
     expect(await screen.findByRole('button', { name: 'Pin KL1002' })).toBeOnTheScreen();
   });
@@ -122,7 +123,7 @@ describe('focus cards', () => {
   it('starts a red countdown when a flight 4 minutes from TOBT is pinned', async () => {
     await renderBoards(serveBoards({ focus: [buildSlotFlight()] }));
 
-    await press('button', 'Pin KL1017');
+    await pressControl('button', 'Pin KL1017');
 
     expect(await screen.findByRole('timer')).toHaveStyle({ color: PALETTES.bright.urgent });
   });
@@ -168,7 +169,7 @@ describe('focus cards', () => {
   it('switches slot times to UTC', async () => {
     await renderFocusFlight();
 
-    await press('switch', 'UTC');
+    await pressControl('switch', 'UTC');
 
     expect(screen.getByText('Start-up window 13:06Z–13:16Z')).toBeOnTheScreen();
   });
@@ -192,9 +193,9 @@ describe('focus cards', () => {
 
   it('restores an unpinned flight with Undo', async () => {
     await renderFocusFlight();
-    await press('button', 'Unpin KL1017');
+    await pressControl('button', 'Unpin KL1017');
 
-    await press('button', 'Undo');
+    await pressControl('button', 'Undo');
 
     expect(await screen.findByRole('timer')).toBeOnTheScreen();
   });
@@ -203,7 +204,7 @@ describe('focus cards', () => {
     addFocusFlight(buildSlotFlight());
     await renderBoards(serveBoards({ focus: [buildSlotFlight()] }), { windowWidth: 1024 });
 
-    await press('radio', 'Departed');
+    await pressControl('radio', 'Departed');
 
     expect(await screen.findByRole('timer')).toBeOnTheScreen();
   });
@@ -239,7 +240,7 @@ describe('states', () => {
     const { routes } = await renderBoards(new TestResponse(503));
     routes[BOARD_ROUTE] = [buildSlotFlight()];
 
-    await press('button', 'Retry');
+    await pressControl('button', 'Retry');
 
     expect(await screen.findByRole('button', { name: 'Pin KL1017' })).toBeOnTheScreen();
   });

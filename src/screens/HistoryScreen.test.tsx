@@ -51,11 +51,15 @@ describe('HistoryScreen', () => {
     expect(await screen.findByText('Off 10:00')).toBeOnTheScreen();
   });
 
-  it('deletes an airframe by its accessibility action, with Undo', async () => {
+  it('deletes an airframe by its accessibility action', async () => {
     await renderHistory([buildAirframe()]);
     await fireEvent(getCard(), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
     expect(screen.getByText('Track an aircraft’s day')).toBeOnTheScreen();
+  });
 
+  it('restores a deleted airframe on Undo', async () => {
+    await renderHistory([buildAirframe()]);
+    await fireEvent(getCard(), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
     await userEvent.press(await screen.findByRole('button', { name: 'Undo' }));
     expect(await screen.findByText('PH-BXA')).toBeOnTheScreen();
   });

@@ -148,7 +148,7 @@ describe('the aircraft sheet', () => {
     expect(queryHeading('KLM1002')).not.toBeOnTheScreen();
   });
 
-  it('is a side panel on a tablet, and the map centres beside it', async () => {
+  it('pads the map by the width of the side panel on a tablet', async () => {
     const { getSurface } = await renderSelected(buildAircraftDetail(), 1024);
     expect(getSurface().padding.left).toBe(386);
   });

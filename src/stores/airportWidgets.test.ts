@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@/lib/format/time';
 import { createSimulatedLockScreen } from '../../dev/lockScreen/simulatedLockScreen';
 import { buildAirport, buildWeather, NOW_MS } from '../../test/builders/weather';
 import { subscribeAirportWidgets, updateAirportWidgets } from './airportWidgets';
@@ -6,8 +7,6 @@ import { useDeliveryStore } from './follows/deliveryStore';
 import { addPin, removePin } from './pinStore';
 import { setMagOverride, updateSettings } from './settingsStore';
 import { useWeatherCache } from './weatherCache';
-
-const HOUR_MS = 3_600_000;
 
 let lockScreen;
 let unsubscribe;

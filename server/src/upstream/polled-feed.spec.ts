@@ -40,7 +40,7 @@ describe('PolledFeed', () => {
     expect(feed).toMatchObject({ data: 'first', fetchedAtMs: 0, isFailing: true });
   });
 
-  it('recovers unaided after the retry interval', async () => {
+  it('recovers automatically after the retry interval', async () => {
     const feed = await startFeed([new UpstreamError('HTTP 500'), 'second']);
 
     await vi.advanceTimersByTimeAsync(RETRY_INTERVAL_MS);

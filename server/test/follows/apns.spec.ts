@@ -84,7 +84,7 @@ describe('the APNs sender', () => {
     expect(await send()).toEqual({ outcome: 'deadToken', sinceMs: 1_700_000_000_000 });
   });
 
-  it('believes BadDeviceToken only after a success', async () => {
+  it('treats BadDeviceToken as a dead token only after a success', async () => {
     const { apns, send } = await startSender();
     const outcomes = [];
 
@@ -122,7 +122,7 @@ describe('the APNs sender', () => {
     ['a refused key', rejectPush(403, 'InvalidProviderToken')],
     ['HTML in place of JSON', (response) => void response.writeHead(502).end('<html>Bad gateway</html>')],
     ['an empty error body', (response) => void response.writeHead(500).end()],
-  ])('backs off after %s and recovers unaided', async (_name, fault) => {
+  ])('backs off after %s and recovers automatically', async (_name, fault) => {
     const advanceMinutes = freezeClock();
     const { apns, send } = await startSender({ UPSTREAM_TIMEOUT_MS: '5000' });
     apns.respond = fault;

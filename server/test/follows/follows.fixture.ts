@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { onTestFinished, vi } from 'vitest';
 import { SimulatedFlightsModule } from '../../dev/flights/simulated-flights.module.js';
 import type { SourceModules } from '../../src/app.module.js';
 import { FollowWorker } from '../../src/follows/worker/follow.worker.js';
 import { type ApnsServer, startApnsServer } from '../support/apns-server.js';
+import { advanceClock, setCurrentTime } from '../support/clock.js';
 import { startApp } from '../support/start-app.js';
 import { createTestDatabase } from '../support/test-database.js';
 import { createJsonReply, startUpstreamServer } from '../support/upstream-server.js';
@@ -33,9 +33,8 @@ export function buildRegistration(follows: object[], overrides: object = {}) {
 
 /** Stops `Date` at noon UTC; timers keep running. Returns a function that moves it forward. */
 export function freezeClock() {
-  vi.useFakeTimers({ toFake: ['Date'], now: Date.parse('2027-01-10T12:00:00Z') });
-  onTestFinished(() => void vi.useRealTimers());
-  return (minutes: number) => vi.setSystemTime(Date.now() + minutes * 60_000);
+  setCurrentTime('2027-01-10T12:00:00Z');
+  return (minutes: number) => advanceClock(minutes * 60);
 }
 
 export function listAlertTitles({ accepted }: ApnsServer) {

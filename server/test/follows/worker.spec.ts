@@ -76,25 +76,6 @@ describe('the worker', () => {
     expect(listAlertTitles(apns)).toHaveLength(1);
   });
 
-  it('requests each aircraft once and notifies each follow once, across pages', async () => {
-    const { register, runCycle, apns, upstream } = await startServer();
-    const addresses = range(50).map((index) => (0x484000 + index).toString(16));
-    for (const index of range(11))
-      await register(
-        addresses.map((address) => buildLateFollow(address)),
-        { token: buildToken(index) },
-      );
-
-    await runCycle();
-
-    const positionPaths = upstream.requests
-      .map(({ url }) => url.pathname)
-      .filter((path) => path.startsWith('/v2/hex/'));
-    expect(positionPaths.map((path) => path.match(/484[0-9a-f]{3}/g)?.length)).toEqual([50]);
-    expect(new Set(apns.accepted.map(({ headers }) => headers['apns-collapse-id'])).size).toBe(550);
-    expect(apns.accepted).toHaveLength(550);
-  });
-
   it('deletes expired follows and their device', async () => {
     const advanceMinutes = freezeClock();
     const { register, runCycle, databaseUrl } = await startServer();
@@ -117,6 +98,36 @@ describe('the worker', () => {
 
     expect(logLines.join()).toContain('InvalidProviderToken');
     expect(logLines.join()).not.toMatch(new RegExp(`${TOKEN}|${follow.id}|484a12`));
+  });
+});
+
+describe('a cycle of several pages', () => {
+  /** Runs a cycle in which 11 devices each follow the same 50 aircraft. */
+  async function runLargeCycle() {
+    const server = await startServer();
+    const addresses = range(50).map((index) => (0x484000 + index).toString(16));
+    for (const index of range(11)) {
+      const follows = addresses.map((address) => buildLateFollow(address));
+      await server.register(follows, { token: buildToken(index) });
+    }
+    await server.runCycle();
+    return server;
+  }
+
+  it('requests each aircraft once', async () => {
+    const { upstream } = await runLargeCycle();
+
+    const positionPaths = upstream.requests
+      .map(({ url }) => url.pathname)
+      .filter((path) => path.startsWith('/v2/hex/'));
+    expect(positionPaths.map((path) => path.match(/484[0-9a-f]{3}/g)?.length)).toEqual([50]);
+  });
+
+  it('notifies each follow once', async () => {
+    const { apns } = await runLargeCycle();
+
+    expect(new Set(apns.accepted.map(({ headers }) => headers['apns-collapse-id'])).size).toBe(550);
+    expect(apns.accepted).toHaveLength(550);
   });
 });
 
@@ -197,7 +208,8 @@ describe('a handover', () => {
 });
 
 describe('PostgreSQL lost and restored under load', () => {
-  it('refuses registrations with 503, answers status requests, and then notifies every follow', async () => {
+  /** Loses the database while 40 devices register, then restores it and registers them again. */
+  async function runOutageUnderLoad() {
     const { databaseUrl, apns, env } = await startBackends();
     const proxy = await startDatabaseProxy(databaseUrl);
     const { register, getStatus, runCycle } = await startReplica({ ...env, DATABASE_URL: proxy.url });
@@ -213,9 +225,21 @@ describe('PostgreSQL lost and restored under load', () => {
     await expect.poll(async () => (await register([])).statusCode).toBe(200);
     await Promise.all(registerAll());
     await runCycle();
+    return { responses, status, apns };
+  }
 
+  it('refuses the interrupted registrations with 503', async () => {
+    const { responses } = await runOutageUnderLoad();
     expect(new Set(responses.map(({ statusCode }) => statusCode))).toEqual(new Set([200, 503]));
+  });
+
+  it('answers a status request during the outage', async () => {
+    const { status } = await runOutageUnderLoad();
     expect(status.card.props.status).toBe('airborne');
+  });
+
+  it('notifies every follow afterwards', async () => {
+    const { apns } = await runOutageUnderLoad();
     expect(listAlertTitles(apns)).toHaveLength(40);
   });
 });

@@ -1,7 +1,7 @@
-import { onTestFinished, vi } from 'vitest';
 import type { SourceModules } from '../../src/app.module.js';
 import { getDistanceNm } from '../../src/airports/geo.js';
 import type { TraceSample } from '../../src/traffic/traffic.sources.js';
+import { setCurrentTime } from './clock.js';
 import { startApp } from './start-app.js';
 import { createJsonReply, startUpstreamServer, type UpstreamReply } from './upstream-server.js';
 
@@ -42,10 +42,9 @@ function getReply(path: string, { aircraft = [], files = {} }: TrafficOptions): 
     : NOT_FOUND;
 }
 
-/** Starts the application against a loopback ADS-B and route provider, with the clock stopped at `now`. */
-export async function startTrafficApp(options: TrafficOptions = {}, now = '2027-01-10T10:00:00Z') {
-  vi.useFakeTimers({ toFake: ['Date'], now: new Date(now) });
-  onTestFinished(() => void vi.useRealTimers());
+/** Starts the application against a loopback ADS-B and route provider, with the clock stopped at 10:00 UTC. */
+export async function startTrafficApp(options: TrafficOptions = {}) {
+  setCurrentTime('2027-01-10T10:00:00Z');
   const upstream = await startUpstreamServer(({ url }) => getReply(url.pathname, options));
   const env = {
     ADSB_BASE_URL: upstream.url,
@@ -55,8 +54,4 @@ export async function startTrafficApp(options: TrafficOptions = {}, now = '2027-
     ...options.env,
   };
   return { ...(await startApp({ env, sources: options.sources })), upstream };
-}
-
-export function advanceClock(seconds: number) {
-  vi.setSystemTime(Date.now() + seconds * 1000);
 }

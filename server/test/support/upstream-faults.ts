@@ -30,7 +30,7 @@ function* generateEndlessBody() {
 }
 
 /**
- * The faults that spoil a whole reply, for `it.each(UPSTREAM_FAULTS)('… $name', …)`.
+ * The faults that affect a whole reply, for `it.each(UPSTREAM_FAULTS)('… $name', …)`.
  * One bad record among good ones depends on the format, so each adapter has its own test for it.
  */
 export const UPSTREAM_FAULTS: UpstreamFault[] = [

@@ -26,7 +26,7 @@ export interface UpstreamFault {
 export interface UpstreamServer {
   url: string;
   requests: RecordedRequest[];
-  /** While set, it spoils every reply. */
+  /** While set, it replaces every reply. */
   fault: UpstreamFault | null;
 }
 

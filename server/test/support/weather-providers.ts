@@ -1,20 +1,11 @@
 import { mapValues } from 'es-toolkit';
 import { gzipSync } from 'node:zlib';
-import { onTestFinished, vi } from 'vitest';
 import { WeatherFeeds } from '../../src/weather/feeds/weather-feeds.js';
 import type { AirportWeather } from '../../src/weather/weather.schema.js';
 import type { RawAtis, RawMetar, RawTaf } from '../../src/weather/weather.sources.js';
+import { setCurrentTime } from './clock.js';
 import { startApp } from './start-app.js';
 import { createJsonReply, type RecordedRequest, startUpstreamServer, type UpstreamReply } from './upstream-server.js';
-
-/** Five minutes after the time of the fixtures' reports. */
-export const NOW = '2027-01-10T12:30:00.000Z';
-
-/** Fixes the date for the current test. Timers keep running. */
-export function setCurrentTime(time = NOW) {
-  vi.setSystemTime(time);
-  onTestFinished(() => void vi.useRealTimers());
-}
 
 export function formatMetarRow({ raw, icao, observedAt }: RawMetar) {
   return `"${raw}",${icao},${observedAt},52.3,4.8`;

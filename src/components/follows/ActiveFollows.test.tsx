@@ -1,9 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { getAirportSubject } from '@/lib/follows/subjects';
 import { findEntry, getEntries, updateEntry } from '@/stores/follows/followStore';
 import { syncFollows } from '@/stores/follows/followSync';
 import { seedFollow } from '../../../test/builders/follows';
 import { createFollowsServer } from '../../../test/createFollowsServer';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { ActiveFollows } from './ActiveFollows';
 
@@ -12,8 +13,6 @@ async function seedSyncedFlight() {
   await syncFollows(createFollowsServer().services);
   return id;
 }
-
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 it('shows the route, phase and arrival of a flight', async () => {
   await seedSyncedFlight();

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getAirportSubject } from '@/lib/follows/subjects';
 import { getEntries, setDefaultThreshold } from '@/stores/follows/followStore';
 import { syncFollows } from '@/stores/follows/followSync';
@@ -7,6 +7,7 @@ import { buildSlotFlight } from '../../../test/builders/boards';
 import { seedFollow } from '../../../test/builders/follows';
 import { buildAircraftDetail, buildFlightRoute } from '../../../test/builders/traffic';
 import { createFollowsServer } from '../../../test/createFollowsServer';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { FlightFollowActions } from './FlightFollowActions';
 
@@ -18,8 +19,6 @@ async function renderActions(detailOverrides = {}, permission = 'undetermined') 
   await renderScreen(<FlightFollowActions position={detail.position} detail={detail} />, { services });
   return { server, services };
 }
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 it('follows with a card and without delay notifications', async () => {
   await renderActions();

@@ -1,17 +1,16 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getAirportSubject } from '@/lib/follows/subjects';
 import { refreshPermission } from '@/stores/follows/deliveryStore';
 import { getEntries } from '@/stores/follows/followStore';
 import { buildSlotFlight } from '../../../test/builders/boards';
 import { seedFollow } from '../../../test/builders/follows';
 import { createFollowsServer } from '../../../test/createFollowsServer';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { AirportAlerts } from './AirportAlerts';
 import { FollowFlightNumberOffer } from './FollowFlightNumberOffer';
 import { NotificationsSection } from './NotificationsSection';
 import { SlotBell } from './SlotBell';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 describe('SlotBell', () => {
   const renderBell = (overrides) => renderScreen(<SlotBell flight={buildSlotFlight(overrides)} variant="row" />);

@@ -37,17 +37,17 @@ describe('isInViewport', () => {
 });
 
 describe('fitCamera', () => {
-  const onEquator = (...longitudes: number[]) => longitudes.map((lon) => ({ lat: 0, lon }));
+  const buildEquatorPoints = (...longitudes: number[]) => longitudes.map((lon) => ({ lat: 0, lon }));
 
   it('zooms until a sixteenth of the world fills 512 points', () => {
-    expect(fitCamera(onEquator(0, 22.5), { width: 512, height: 512 }).zoom).toBeCloseTo(5);
+    expect(fitCamera(buildEquatorPoints(0, 22.5), { width: 512, height: 512 }).zoom).toBeCloseTo(5);
   });
 
   it('centres a Pacific crossing on the Pacific', () => {
-    expect(fitCamera(onEquator(160, -170), SIZE).center.lon).toBeCloseTo(175);
+    expect(fitCamera(buildEquatorPoints(160, -170), SIZE).center.lon).toBeCloseTo(175);
   });
 
   it('stops zooming in on a single point', () => {
-    expect(fitCamera(onEquator(4), SIZE).zoom).toBe(12);
+    expect(fitCamera(buildEquatorPoints(4), SIZE).zoom).toBe(12);
   });
 });

@@ -5,7 +5,7 @@ import { buildTrafficMarkers, updateFollowed, type TrafficMarkersInput } from '.
 
 const CENTER = { lat: 52.3, lon: 4.7 };
 const buildViewport = (zoom: number, center = CENTER) => ({ center, zoom, width: 1200, height: 1200 });
-const secondsAgo = (seconds: number) => new Date(Date.now() - seconds * 1000).toISOString();
+const getIsoTimeSecondsAgo = (seconds: number) => new Date(Date.now() - seconds * 1000).toISOString();
 
 function buildMarkers(input: Partial<TrafficMarkersInput>) {
   return buildTrafficMarkers({
@@ -57,11 +57,13 @@ describe('buildTrafficMarkers', () => {
   });
 
   it('drops an aircraft after 300 s', () => {
-    expect(buildMarkers({ traffic: [buildAircraftPosition({ seenAt: secondsAgo(301) })] }).aircraft).toEqual([]);
+    expect(buildMarkers({ traffic: [buildAircraftPosition({ seenAt: getIsoTimeSecondsAgo(301) })] }).aircraft).toEqual(
+      [],
+    );
   });
 
   it('keeps a followed aircraft after 300 s as a hollow symbol', () => {
-    const followed = [buildAircraftPosition({ seenAt: secondsAgo(3_600) })];
+    const followed = [buildAircraftPosition({ seenAt: getIsoTimeSecondsAgo(3_600) })];
     expect(buildMarkers({ followed }).aircraft).toMatchObject([{ symbol: 'expired' }]);
   });
 
@@ -76,8 +78,8 @@ describe('buildTrafficMarkers', () => {
 });
 
 describe('updateFollowed', () => {
-  const older = buildAircraftPosition({ seenAt: secondsAgo(90) });
-  const newer = buildAircraftPosition({ seenAt: secondsAgo(5) });
+  const older = buildAircraftPosition({ seenAt: getIsoTimeSecondsAgo(90) });
+  const newer = buildAircraftPosition({ seenAt: getIsoTimeSecondsAgo(5) });
 
   it('takes a newer position from the traffic', () => {
     expect(updateFollowed([older], [newer])).toEqual([newer]);

@@ -53,7 +53,7 @@ async function renderReadySurface(props: Partial<MapSurfaceProps> = {}) {
   await fireEvent(getMap(), 'mapReady');
 }
 
-async function settleAt(latitude: number, longitude: number, isGesture: boolean) {
+async function endCameraMove(latitude: number, longitude: number, isGesture: boolean) {
   mockMap.getCamera.mockResolvedValue({ center: { latitude, longitude }, zoom: 8 });
   await fireEvent(getMap(), 'regionChangeComplete', {}, { isGesture });
 }
@@ -157,20 +157,20 @@ describe('the camera of GoogleMapSurface', () => {
   it('reports where a gesture ends', async () => {
     const onCameraChange = jest.fn();
     await renderReadySurface({ onCameraChange });
-    await settleAt(-17, 179.9, true);
+    await endCameraMove(-17, 179.9, true);
     expect(onCameraChange).toHaveBeenCalledWith({ center: { lat: -17, lon: 179.9 }, zoom: 8 });
   });
 
   it('repeats a move that stopped short, once', async () => {
     await renderReadySurface();
-    await settleAt(51, 3, false);
-    await settleAt(51, 3, false);
+    await endCameraMove(51, 3, false);
+    await endCameraMove(51, 3, false);
     expect(mockMap.animateCamera).toHaveBeenCalledTimes(2);
   });
 
   it('does not repeat a move that the user interrupted', async () => {
     await renderReadySurface();
-    await settleAt(51, 3, true);
+    await endCameraMove(51, 3, true);
     expect(mockMap.animateCamera).toHaveBeenCalledTimes(1);
   });
 });

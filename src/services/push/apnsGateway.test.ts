@@ -59,7 +59,8 @@ it('unregisters a follow with the token in a header', async () => {
 
 describe('messages', () => {
   const notification = buildNotification(FOLLOW_ID);
-  const receive = (data) => addNotificationReceivedListener.mock.lastCall[0]({ request: { content: { data } } });
+  const receiveNotification = (data) =>
+    addNotificationReceivedListener.mock.lastCall[0]({ request: { content: { data } } });
   let handler;
 
   beforeEach(() => {
@@ -68,12 +69,12 @@ describe('messages', () => {
   });
 
   it('reports a push with its state', () => {
-    receive({ notification, state: buildFollowState(2) });
+    receiveNotification({ notification, state: buildFollowState(2) });
     expect(handler).toHaveBeenCalledWith({ type: 'alert', notification, state: buildFollowState(2) });
   });
 
   it('ignores a notification that the app showed itself', () => {
-    receive({ notification });
+    receiveNotification({ notification });
     expect(handler).not.toHaveBeenCalled();
   });
 

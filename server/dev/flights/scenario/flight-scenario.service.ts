@@ -65,7 +65,7 @@ export class FlightScenarioService {
     this.world.state.arrival = arrival;
     this.world.state.earlierLegs = hasEarlierLegs ? createEarlierLegs(this.routes, flight) : [];
     await this.publish();
-    return summarize(arrival);
+    return summarizeEntry(arrival);
   }
 
   async changeArrival(change: ArrivalChange): Promise<ScriptedFlightSummary> {
@@ -81,7 +81,7 @@ export class FlightScenarioService {
       flight.receivedUntilMs = Date.now() - change.signalLostSecondsAgo * millisecondsInSecond;
     }
     await this.publish();
-    return summarize(arrival);
+    return summarizeEntry(arrival);
   }
 
   async changeDeparture(change: DepartureChange): Promise<ScriptedFlightSummary> {
@@ -96,7 +96,7 @@ export class FlightScenarioService {
     }
     if (change.isOffBlock) departure.flight.offBlockMs = Date.now() - millisecondsInSecond;
     await this.publish();
-    return summarize(departure);
+    return summarizeEntry(departure);
   }
 
   async changeSources({ board, traffic }: SourceSettings): Promise<void> {
@@ -126,7 +126,7 @@ function moveToPhase(flight: SimulatedFlight, phase: ScriptedPhase): void {
   flight.receivedUntilMs = undefined;
 }
 
-function summarize({ flight, direction, scheduledMs }: BoardEntry): ScriptedFlightSummary {
+function summarizeEntry({ flight, direction, scheduledMs }: BoardEntry): ScriptedFlightSummary {
   const { flightNo, callsign, airframe } = flight;
   const flightId = buildFlightId({ flightNo, direction, scheduledMs });
   return { flightId, flightNo, callsign, registration: airframe.registration, icao24: airframe.icao24 };

@@ -69,6 +69,7 @@ function getOutcome({ airframe, legs }: Rotation, leg: RotationLeg, periodIndex:
 }
 
 function getDelayMs(seed: string): number {
-  const [minMin, maxMin] = getSeededFraction(`${seed} delayed`) < DELAYED_FRACTION ? [15, MAX_DELAY_MIN] : [-3, 8];
-  return getSeededInteger(seed, minMin * millisecondsInMinute, maxMin * millisecondsInMinute);
+  const [shortestMin, longestMin] =
+    getSeededFraction(`${seed} delayed`) < DELAYED_FRACTION ? [15, MAX_DELAY_MIN] : [-3, 8];
+  return getSeededInteger(seed, shortestMin * millisecondsInMinute, longestMin * millisecondsInMinute);
 }

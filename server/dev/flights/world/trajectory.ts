@@ -46,13 +46,18 @@ export function buildTrajectory(departure: AirportRunway, arrival: AirportRunway
   const touchdownMs = airborne.at(-1)?.elapsedMs ?? TAXI_OUT_MS;
   const getStand = (airport: Airport): Coordinates =>
     getDestinationPoint(airport, variantIndex * 100, STAND_DISTANCE_NM);
-  const onGround = ({ lat, lon }: Coordinates, elapsedMs: number): Keyframe => ({ lat, lon, elapsedMs, altFt: null });
+  const createGroundKeyframe = ({ lat, lon }: Coordinates, elapsedMs: number): Keyframe => ({
+    lat,
+    lon,
+    elapsedMs,
+    altFt: null,
+  });
   const keyframes = [
-    onGround(getStand(departure.airport), 0),
-    onGround(getRunwayPoint(departure, 0), TAXI_OUT_MS - TAKEOFF_ROLL_MS),
+    createGroundKeyframe(getStand(departure.airport), 0),
+    createGroundKeyframe(getRunwayPoint(departure, 0), TAXI_OUT_MS - TAKEOFF_ROLL_MS),
     ...airborne,
-    onGround(getRunwayPoint(arrival, RUNWAY_EXIT_NM), touchdownMs + LANDING_ROLL_MS),
-    onGround(getStand(arrival.airport), touchdownMs + TAXI_IN_MS),
+    createGroundKeyframe(getRunwayPoint(arrival, RUNWAY_EXIT_NM), touchdownMs + LANDING_ROLL_MS),
+    createGroundKeyframe(getStand(arrival.airport), touchdownMs + TAXI_IN_MS),
   ];
   return { keyframes, touchdownMs };
 }
