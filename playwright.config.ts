@@ -41,7 +41,7 @@ export default defineConfig({
   webServer: [
     {
       name: 'server',
-      command: 'npm run build:dev && npm run start:dev',
+      command: 'npm run build:dev && npm run start:browser-test',
       cwd: 'server',
       url: `${API_URL}/health`,
       env: { PORT: String(API_PORT), LOG_LEVEL: 'warn', RATE_LIMIT_PER_MINUTE: '0' },

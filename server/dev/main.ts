@@ -1,19 +1,4 @@
-import { levels } from 'pino';
-import { AppModule } from '../src/app.module.js';
-import { startServer } from '../src/start-server.js';
 import { DEV_DATABASE_URL } from './database-url.js';
-import { SIMULATED_SOURCES } from './simulated-sources.js';
+import { startDevServer } from './start-dev-server.js';
 
-process.env.DATABASE_URL = DEV_DATABASE_URL;
-process.env.CORS_ORIGINS ||= '*';
-process.env.RATE_LIMIT_PER_MINUTE ||= '0';
-process.env.LOG_LEVEL ||= 'debug';
-process.env.FOLLOW_CYCLE_INTERVAL_MS ||= '10000';
-
-/** Prints problems as plain text, and leaves out the routine start-up and request lines. */
-function printLogLine(line: string): void {
-  const { level, msg } = JSON.parse(line) as { level: number; msg: string };
-  if (level !== levels.values.info) console.log(msg);
-}
-
-await startServer(AppModule.register(SIMULATED_SOURCES), { write: printLogLine });
+await startDevServer(DEV_DATABASE_URL);
