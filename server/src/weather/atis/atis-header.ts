@@ -1,4 +1,5 @@
 import type { AtisReport } from './atis.schema.js';
+import { joinWrappedWords } from './line-wraps.js';
 
 export interface AtisHeader {
   letter: string | null;
@@ -29,7 +30,7 @@ const MAX_HEADER_LENGTH = 100;
 
 /** Reads the letter, type and time of an ATIS without parsing its body. */
 export function parseAtisHeader(text: string): AtisHeader {
-  const upperCaseText = text.replaceAll(/\s+/g, ' ').toUpperCase();
+  const upperCaseText = joinWrappedWords(text).replaceAll(/\s+/g, ' ').toUpperCase();
   const opening = upperCaseText.slice(0, MAX_HEADER_LENGTH);
   const letterMatch = LETTER.exec(upperCaseText);
   const textAfterLetter = letterMatch ? opening.slice(letterMatch.index + letterMatch[0].length) : '';

@@ -11,6 +11,8 @@ describe('ATIS wind', () => {
     ['WIND 000/08KT', { directionDeg: 360 }],
     ['WIND 140/17KT MAX29 MNM08', { directionDeg: 140, speedKt: 17, gustKt: 29 }],
     ['WIND 050 DEG, 9 KT, 19 KT MAX, 4 KT MNM.', { speedKt: 9, gustKt: 19 }],
+    ['WIND 050 DEG 9 KT 19 KT MAX 4 KT MNM', { speedKt: 9, gustKt: 19 }],
+    ['WIND RWY 26 LEFT 240/18KT', { directionDeg: 240, speedKt: 18 }],
     ['WIND 050/9KT VRB BTN 350/ AND 080/', { variable: false, sector: { fromDeg: 350, toDeg: 80 } }],
     ['WIND 190/15 KT / 27 KT', { gustKt: 27 }],
     ['WND 220 AT 12 GUSTS 21', { directionDeg: 220, speedKt: 12, gustKt: 21 }],

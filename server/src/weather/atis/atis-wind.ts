@@ -8,7 +8,7 @@ const UNIT = '(?:KTS?|KNOTS?|MPS|M/S|KMH|KM/H)';
 const DEGREES = String.raw`(?:\s?(?:DEG(?:REES)?|°))?`;
 const REFERENCE = String.raw`(?:\s?\(?(?:TRUE|MAG(?:NETIC)?|[TM])\b\)?)?`;
 const VARIABLE = '(?:VRB|VARIABLE)';
-const SENSOR = String.raw`(?:(?:RWY|RUNWAY)\s?\d\d?\s?[LRC]?|TDZ|TOUCH\s?DOWN(?:\sZONE)?|AT|IS)`;
+const SENSOR = String.raw`(?:(?:RWY|RUNWAY)\s?\d\d?\s?(?:LEFT|RIGHT|CENT(?:ER|RE)|[LRC])?|TDZ|TOUCH\s?DOWN(?:\sZONE)?|AT|IS)`;
 const LABEL = String.raw`\b(?<!PK\s|PEAK\s)(?:WIND|WND)(?:[\s:,]{1,3}${SENSOR}){0,3}[\s:,]{0,3}`;
 const SPEED = String.raw`(?<speed>\d{1,3})(?:-(?<upperSpeed>\d{1,3}))?(?![\d.]\d)\s?(?<unit>${UNIT})?`;
 const SECTOR = String.raw`(?:BTN|BTWN|BETWEEN|FROM)\s(?<from>\d{3})/?${DEGREES}\s?(?:AND|TO)\s(?<to>\d{3})`;
@@ -31,7 +31,7 @@ const WIND_PATTERNS = WIND_FORMS.map((form) => new RegExp(form));
 export const WIND_START = `(?:${WIND_FORMS.join('|').replaceAll(/\(\?<\w+>/g, '(?:')})`;
 
 const GUST_PATTERNS = [
-  /(?<gust>\d{1,3})\s?(?:KTS?|MPS)\sMAX\b(?!\s?(?:\d|[XTC]W|CROSS|TAIL|DOWN))/,
+  /(?<gust>\d{1,3})\s?(?:KTS?|MPS)\sMAX\b(?!\s?(?:\d(?!\d?\s?KTS?\sMNM)|[XTC]W|CROSS|TAIL|DOWN))/,
   /(?:\bMAX(?:IMUM)?|\bGUST(?:S|ING)?(?:\s(?:UP\s)?TO)?|(?<![A-Z])G)\s?(?<gust>\d{1,3})(?!\d)/,
   /^\s?\/\s?(?<gust>\d{1,3})\s?KT/,
 ];

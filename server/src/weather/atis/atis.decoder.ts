@@ -5,6 +5,7 @@ import type { AtisLine, AtisReport, AtisWind } from './atis.schema.js';
 import { findBoilerplate } from './boilerplate.js';
 import { findConditionReports, listRunwayConditions } from './condition-codes.js';
 import { createLineFacts, createRunwayFacts } from './facts.js';
+import { joinWrappedWords } from './line-wraps.js';
 import { createRunwayClauses } from './runway-clauses.js';
 import { findRunwayMentions } from './runway-mentions.js';
 import { classifyClauses, listRunways } from './runway-use.js';
@@ -29,7 +30,7 @@ const MAX_PARSED_LENGTH = 8000;
 const WIND_HEIGHT = /\bAT \d{3,4} ?(?:FT|FEET)\b/;
 
 export function decodeAtis(report: AtisSource): AtisReport {
-  const fullText = collapseWhitespace(report.text);
+  const fullText = collapseWhitespace(joinWrappedWords(report.text));
   const text = fullText.slice(0, MAX_PARSED_LENGTH);
   // Only ASCII letters change case, so that offsets stay valid in `text`.
   const upperCaseText = text.replaceAll(/[a-z]+/g, (letters) => letters.toUpperCase());

@@ -26,6 +26,12 @@ describe('runway conditions', () => {
     ['ALL RWYS COND CODE 5 5 5.', ['ALL 5/5/5']],
     ['RWY 17 RWYCC 5/5/5. RWY 17. 100 PERCENT WET.', ['17 5/5/5']],
     ['RWY 17 RWYCC 5/5/5. WIND RWY 17 160/05KT', ['17 5/5/5']],
+    ['LDG RWY 8. RWY 17 RCR AT TIME 09\n10. RWYCC: 5/5/4', ['17 5/5/4']],
+    ['LDG RWY 8. 4/4/3 75% SLUSH.', ['08 4/4/3']],
+    ['LDG RWY 8. RWY 17, 5, 5, 4 WET.', ['17 5/5/4']],
+    ['RWY 17 CONDITION CODE VALUES 5 4 4.', ['17 5/4/4']],
+    ['/RSCD 07 LEFT 555 0910 Z WET 07 RIGHT 666 0900 Z DRY', ['07L 5/5/5', '07R 6/6/6']],
+    ['LDG RWY 8. CTC TWR 1 2 4 POINT 5.', []],
     ['RSC 17 100 PCT DRY.', []],
     ['RWY 17 RCR 23 BRAKING ACTION GOOD', []],
   ])('reads the codes of %j', (text, expected) => {

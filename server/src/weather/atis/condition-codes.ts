@@ -23,7 +23,7 @@ const LOOKAHEAD_WORD_COUNT = 40;
 
 const KEYWORD = /^(?:(?:COND|RWY|SFC) CODE|RWYCC|RCC|SCC|CC|FICON|RSCD?|RCR|RCAM|CODE|(?:FIELD|SFC|RWY) COND)\b/;
 /** Words between a keyword and its digits. */
-const CODE_PREFIX = /^(?: (?:[.,:-]|FOR|ALL|RWY|IS|ARE|OF|FICON|(?:AT )?(?:TIME )?\d{4}Z?))* /;
+const CODE_PREFIX = /^(?: (?:[.,:-]|FOR|ALL|RWY|VALUES?|IS|ARE|OF|FICON|(?:AT )?(?:TIME )?\d{4}Z?))* /;
 const THIRD_LABEL =
   '(?:(?:FIRST|SECOND|THIRD|LAST|PART|TDZ|TOUCH ?DOWN|ZONE|MID(?: ?POINT|DLE)?|STOP|END|ROLL ?OUT|AND|[.,:/-]) )*';
 const NO_UNIT = String.raw`(?= |$)(?! (?:PCT|PER|FT|FEET|M|MM|DEG)\b)`;
@@ -32,12 +32,15 @@ const JOINED_DIGITS = new RegExp(`^([0-6])([0-6])([0-6])${NO_UNIT}`);
 const ONE_DIGIT = new RegExp(`^([0-6])${NO_UNIT}(?! /)`);
 /** After a runway, three joined digits are usually a wind direction, unless a time or a surface word follows. */
 const JOINED_DIGITS_WITH_DETAIL = /^([0-6])([0-6])([0-6])(?= (?:(?:AT )?\d{4}|DRY|WET))/;
+/** Without a keyword, three digits are a code only if the state of the surface follows. */
+const DESCRIBED_DIGITS =
+  /^([0-6]) (?:[,/] )*([0-6]) (?:[,/] )*([0-6])(?= (?:, )?(?:(?:\d+|1 HUNDRED) PCT )?(?:WET|DRY|SLUSH|ICE|SNOW|COMPACTED)\b)/;
 const REPORT_TIME = /^AT (?:TIME )?\d{4}Z?(?: UTC)?(?= )/;
 const SLASHED_CODE = /^\d \/ \d \/ \d/;
 
 /** Words between a runway and the keyword of its own code. */
 const REPORT_PREFIX =
-  /^(?:(?:[.,:-]|RWY|SFC|FIELD|COND|REPORT|REPORTED|RCR|RSCD?|ISSUED|OBSERVED|AT|TIME|IS|WET|DRY|UTC|Z|(?:AT)?\d{4,8}Z?)(?: |$))*$/;
+  /^(?:(?:[.,:-]|RWY|SFC|FIELD|COND|REPORT|REPORTED|RCR|RSCD?|ISSUED|OBSERVED|AT|TIME(?: \d{1,3} \d{1,3})?|IS|WET|DRY|UTC|Z|(?:AT)?\d{4,8}Z?)(?: |$))*$/;
 
 /** The same where a description comes first: `RWY 14 100 PCT WET, RWYCC 5 5 5`. */
 const SURFACE_DESCRIPTION = /^(?!.*(?:\.|\bALL\b)).{0,40}\b(?:PCT|WET|DRY|SNOW|ICE|SLUSH|BRAKING)\b.{0,60}$/;
@@ -62,7 +65,11 @@ export function findConditionReports(tokens: Token[], clauses: ClassifiedClause[
     const match = isCode ? readCode(tokens, codeIndex, [SEPARATE_DIGITS, JOINED_DIGITS_WITH_DETAIL]) : null;
     return match ? [createReport(tokens, clauses, match, mention.runways)] : [];
   });
-  return sortRanges(uniqBy([...afterKeyword, ...afterRunway], ({ start }) => start));
+  const withoutKeyword = tokens.flatMap(({ word }, index) => {
+    const match = /^[0-6]$/.test(word) ? readCode(tokens, index, [DESCRIBED_DIGITS]) : null;
+    return match ? [createReport(tokens, clauses, match, findRunwaysBefore(tokens, clauses, index) ?? [])] : [];
+  });
+  return sortRanges(uniqBy([...afterKeyword, ...afterRunway, ...withoutKeyword], ({ end }) => end));
 }
 
 /** Gives each runway its code. A code with no runway applies to each of `activeRunways` without one of its own. */

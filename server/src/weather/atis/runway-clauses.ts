@@ -10,6 +10,8 @@ export interface RunwayClause {
   /** The end of `before` that consists of statement words, such as `EXP ILS Z APCH TO`. */
   leadIn: string;
   after: string;
+  /** The same as `after`, but it includes later mentions. */
+  restOfSentence: string;
   /** The words after the full stop, if the mention is a whole sentence that directly follows the previous mention. */
   afterLoneMention: string | null;
   /** Whether the previous mention is in the same sentence. */
@@ -45,6 +47,9 @@ export function createRunwayClauses(tokens: Token[], mentions: RunwayMention[]):
       before: before.join(' '),
       leadIn: takeRightWhile(before, (word) => IS_STATEMENT_WORD.test(word)).join(' '),
       after,
+      restOfSentence: getWordsAfter(
+        joinWords(tokens, mention.endIndex, mention.endIndex + MAX_CONTEXT_WORD_COUNT),
+      ).join(' '),
       afterLoneMention: precedingText === SENTENCE_END && after === '' ? followingText.replace(/^\. ?/, '') : null,
       continuesSentence,
       isFirstMention: index === 0,

@@ -37,7 +37,7 @@ const SIDE_ONLY = new RegExp(`^${SIDE}`);
 const SEPARATOR = /^(?:(?:AND|OR|\/) (?:RWY (?:, )?)?|(?:, )+(?:AND |OR )?|- )?/;
 
 const QUANTITY =
-  /^(?:\d \d|\d+) (?:PCT|PER|KM|M|MM|SM|NM|MI|MILES?|FT|FEET|FOOT|KTS?|KNOTS?|MINS?|MINUTES|DEG|DEGREES|THSD|THOUSAND|HND|HUNDRED|POINT|INCH|: \d\d|\/ (?:[248] ?IN\w*|\dSM))\b/;
+  /^(?:\d \d|\d+) (?:PCT|PER|KM|M|MM|SM|NM|MI|MILES?|FT|FEET|FOOT|KTS?|KNOTS?|MINS?|MINUTES|DEG|DEGREES|THSD|THOUSAND|HND|HUNDRED|POINT|INCH|CRANES?|: \d\d|\/ (?:[248] ?IN\w*|\dSM))\b/;
 /** Exactly three digits: in `RWY 4 5 5 5`, the first of the four is the runway. */
 const CONDITION_CODE = /^[0-6](?: [,/])* [0-6](?: [,/])* [0-6]\b(?!(?: [,/])* [0-6]\b(?! \/ [248]| MM))/;
 
@@ -46,7 +46,7 @@ const CUE_BEFORE_NUMBER = new RegExp(
   String.raw`\b(?:${APPROACH_WORD}|${APPROACH_TYPE} (?:[W-Z]|PRM|TO)|VIS|ARR|DEP|(?:ARR|DEP|USE ,) EXP|IN USE|PRIMARY AND|RSCD?)(?: :)?$`,
 );
 const CUE_AFTER_NUMBER =
-  /^\d\d? (?:(?:[,/] \d\d? )*(?:[,/]|AND) \d\d?[LRC]\b|(?:AND \d\d? )?FOR (?:ARR|DEP)|COND CODE|[0-6]{3} \d{4})/;
+  /^\d\d? (?:[LRC] )?(?:(?:[,/] \d\d? )*(?:[,/]|AND) \d\d?(?:[LRC]| [LR])\b|(?:AND \d\d? )?FOR (?:ARR|DEP)|COND CODE|[0-6]{3} \d{4})/;
 
 const ROLE_BEFORE_LIST = /(?<!FOR )\b(?:ARR|DEP)$/;
 

@@ -38,6 +38,18 @@ describe('runways in use', () => {
     ['LANDING RWYS 9, 12, 4, 22 CLSD.', '09 12', ''],
     ['ILS RWY 6 CIRCLE TO RWY 1 IN USE.', '01', ''],
     ['EXPECT ILS RWY 6, CIRCLE TO RWY 1 AVBL ON REQ.', '06', ''],
+    ['RWY 32L ARR RWY 32R DEP', '32L', '32R'],
+    ['RWY 5 DEPARTURES, RWY 14 ARRIVALS, RWY 23 ARRIVALS.', '14 23', '05'],
+    ['ARR RWY 32L DEP RWY 32R ARR RWY 5', '32L 05', '32R'],
+    ['LANDING RWY 22 LAHSO NOT AUTHORIZED.', '22', ''],
+    ['DEPG RWY 7L, 11,200 FT AVBL.', '', '07L'],
+    ['DEPG RWY 7L, 3 CRANES EAST OF THE FIELD.', '', '07L'],
+    ['DEPG RWY 7L AVAILABLE LENGTH 8000 FT.', '', '07L'],
+    ['DEPG RWY 7L, RWY 16 NOTAMS TWY D CLSD', '', '07L 16'],
+    ['SIMUL APCHS IN USE VIS 9L VIS 10.', '09L 10', ''],
+    ['DEPG RWY 16L. RWY 12 RWY 30 CLSD.', '', '16L'],
+    ['RWY 8 RUNWAY CONDITION CODE 5 5 5. DEPG RWY 17.', '', '17'],
+    ['RWY 8 DEPARTURES TURN LEFT AT 400 FT. DEPG RWY 17.', '', '17'],
     ['ils rwy 9 apch in use', '09', ''],
   ])('reads %j', (text, arrivals, departures) => {
     const { arrivalRunways, departureRunways } = decodeText(text);
@@ -71,6 +83,10 @@ describe('runways in use', () => {
     'RWY 17 NOT IN USE.',
     'RWY 17 IN USE FOR TAXI ONLY.',
     'RWY 17 DEPARTURES, CAUTION OBSTACLES.',
+    'LDG RWY 17 EXP LAHSO TWY D.',
+    'LANDING RWY 17 TO HOLD SHORT OF RWY 8 NOT AUTHORIZED.',
+    'DEPARTURES RWY 17 FROM TWY D PROHIBITED.',
+    'POOR BRAKING REPORTED BY A320 LANDING RWY 17.',
     'VIS 10 KM.',
   ])('finds no further active runway in %j', (notice) => {
     expect(decodeText(`LANDING RWY 26, ${notice}`).activeRunways).toEqual(['26']);

@@ -48,7 +48,7 @@ const matchFutureChange: RunwayRule = ({ before, after }) =>
   FUTURE_BEFORE.test(before) || FUTURE_AFTER.test(after) ? 'notInUse' : null;
 
 const NOT_OFFERED =
-  /^(?:(?:APCH|ARR|DEP|FOR|IS|ARE) )*(?:AVBL|UNAVBL|MAY BE|(?:ON|UPON|BY) (?:PILOT )?REQ|O\/R|NOT|NA|PROHIBITED|CLOSURES?|OTS|OUT OF|(?:IN USE )?FOR TAXI)\b/;
+  /^(?:(?:APCH|ARR|DEP|FOR|IS|ARE) )*(?:AVBL(?! (?:DISTANCE|LENGTH))|UNAVBL|MAY BE|(?:ON|UPON|BY) (?:PILOT )?REQ|O\/R|NOT|NA|PROHIBITED|CLOSURES?|OTS|OUT OF|(?:IN USE )?FOR TAXI)\b/;
 
 /** `VISUAL RWY 31 AVBL ON REQ`, `RNAV RWY 28R APCH NOT AUTHORIZED` */
 const matchNotOffered: RunwayRule = ({ after }) => (NOT_OFFERED.test(after) ? 'notInUse' : null);
@@ -71,6 +71,25 @@ const matchInstruction: RunwayRule = ({ before, after }) => {
   const namesAudience = /\b(?:ACFT|PILOTS) (?:ARR|DEP|USING)(?: ON)?$/.test(before) && after !== '';
   return namesAudience || /^(?:SHALL|SHOULD|MUST|PLAN)\b/.test(after) ? 'notInUse' : null;
 };
+
+const HOLD_SHORT = '(?:TO |ARR AND )?(?:LAHSO|HOLD SHORT)';
+const PROHIBITION = '(?: [^ ,]+){0,6} (?:NOT AUTHORI[SZ]ED|PROHIBITED|NA)';
+const HOLD_SHORT_NOTE = new RegExp(String.raw`^(?:EXP ${HOLD_SHORT}|${HOLD_SHORT}${PROHIBITION})\b`);
+
+/** `LDG RWY 22 EXP LAHSO`, `LDG RWY 22 HOLD SHORT OF RWY 13 NOT AUTHORIZED`: notes that follow the runways in use. */
+const matchHoldShortNote: RunwayRule = ({ leadIn, restOfSentence, isFirstMention }) =>
+  !isFirstMention && leadIn.endsWith('ARR') && HOLD_SHORT_NOTE.test(restOfSentence) ? 'notInUse' : null;
+
+const INTERSECTION_PROHIBITION = /^(?:FROM|AT) (?:TWY |INT )?[^ ,]+ (?:IS |ARE )?(?:NOT AUTHORI[SZ]ED|PROHIBITED|NA)\b/;
+
+/** `DEPARTURES RWY 27 FROM TWY B NOT AUTHORIZED` */
+const matchIntersectionProhibition: RunwayRule = ({ after }) =>
+  INTERSECTION_PROHIBITION.test(after) ? 'notInUse' : null;
+
+const PILOT_REPORT_BEFORE = /\b(?:PIREP|(?:REPORTED|RPTD|RPRTD) BY)(?: [^ ,]+){1,2} (?:ARR|DEP)$/;
+
+/** `GOOD BRAKING REPORTED BY B737 LANDING RWY 27` */
+const matchPilotReport: RunwayRule = ({ before }) => (PILOT_REPORT_BEFORE.test(before) ? 'notInUse' : null);
 
 const IN_USE_FOR_ROLE = new RegExp(`IN USE FOR (${ROLES})(?: :)?$`);
 
@@ -97,6 +116,11 @@ const matchRoleBefore: RunwayRule = ({ mention, before, leadIn, continuesSentenc
 };
 
 const ROLE_AFTER = new RegExp(`^(${ROLES})(?:$| (?:SFC|OPR|WIND|TRL)\\b)`);
+
+/** Returns the role that ends `clause`, with or without a comma: `RWY 32L ARR,`. */
+export function parseTrailingRole({ after }: RunwayClause): RunwayUse | null {
+  return parseRoles(ROLE_AFTER.exec(after.replace(/ ,$/, ''))?.[1]);
+}
 
 /** `RWY: 01L AND R ARR. 01R DEP` */
 const matchRoleAfter: RunwayRule = ({ before, after, isLabelled, continuesSentence }) =>
@@ -150,6 +174,9 @@ export const RUNWAY_RULES: RunwayRule[] = [
   matchHedgedUse,
   matchSubordinateClause,
   matchInstruction,
+  matchHoldShortNote,
+  matchIntersectionProhibition,
+  matchPilotReport,
   matchInUseForRole,
   matchPurposeAfter,
   matchRoleBefore,
@@ -162,7 +189,7 @@ export const RUNWAY_RULES: RunwayRule[] = [
 ];
 
 const NEXT_SUBJECT =
-  '(?:ARR|DEP)(?! , )|EXP|SIMUL|PRIMARY|SECONDARY|SID|RWY|TWY|TRL|TL|TRANSITION|RCR|RSCD?|SFC|MET|METAR|AUTO|WIND|QNH|OPR|CAUTION';
+  '(?:ARR|DEP)(?! , )|EXP|SIMUL|PRIMARY|SECONDARY|SID|RWY|TWY|TRL|TL|TRANSITION|RCR|RSCD?|SFC|MET|METAR|AUTO|WIND|QNH|OPR|CAUTION|NOTAM|ALL ACFT|READBACK|BIRDS?';
 const STATEMENT_END = new RegExp(
   String.raw`^${APPROACH_PHRASE}(?:$|[,/-]|(?:(?:${APPROACH_WORD}|${APPROACH_VARIANT})$|AND|OR|${IN_USE}|FROM|AT|INT|FULL|TO BE|${NEXT_SUBJECT})\b|\d{4}Z|(?:\d{5}|VRB\d\d)[GK])|APCH IN USE$`,
 );

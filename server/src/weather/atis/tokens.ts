@@ -10,9 +10,10 @@ export const SENTENCE_END = '.';
 
 const TOKEN_PATTERNS = [
   /(?:[UO]\/S|O\/R|T\/O|TAKE[\s-]OFFS?|X-RAY)\b/, // Words with an inner separator.
-  /R\sY(?=\s\d)/, // RY spelled out for a speech synthesiser.
+  /RW?\sY(?=\s\d)/, // RY spelled out for a speech synthesiser, or RWY wrapped.
   /(?:RUNWAYS?|RWYS?|RWYCC|RYS?|RW|ILS)(?=\d)/, // RWY27L
   /[A-Z]{2,12}(?=RWY)/, // APCHRWY
+  /\d\d?,\d{3}(?=\s?(?:FT|FEET))/, // 10,600 FT
   /\d+(?:\.\d+)?[A-Z\d]*/,
   /[A-Z][A-Z\d]*/,
   /[.,:/&%-]/,

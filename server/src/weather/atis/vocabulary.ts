@@ -79,3 +79,11 @@ const USE_WORD = '(?:RWY|ARR|DEP|EXP|IN|USE|USING|ACTIVE|PROG|SIMUL|PARL|RADAR|V
 
 /** Any word that can be part of a statement of the runways in use. */
 export const STATEMENT_WORD = `(?:${APPROACH_WORD}|${APPROACH_VARIANT}|${CONNECTOR}|${USE_WORD})`;
+
+/** Words of the header, the wind and the rules that have only one spelling. */
+const OTHER_WORD = '(?:ATIS|INFO|INFORMATION|RWYCC|RSCD|CALM|MAX|DEG|AT|NOT|AFTER|AUTHORIZED|TIME|REPORT|WET|DRY)';
+const KNOWN_WORD = new RegExp(`^(?:${Object.keys(SPELLINGS).join('|')}|${STATEMENT_WORD}|${OTHER_WORD})$`);
+
+export function isKnownWord(spelling: string): boolean {
+  return KNOWN_WORD.test(getCanonicalWord(spelling));
+}
