@@ -30,6 +30,19 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   url.pathname = name;
   return {
     url: url.href,
-    [Symbol.asyncDispose]: async () => void (await runQuery(DEV_DATABASE_URL, `drop database ${name} with (force)`)),
+    [Symbol.asyncDispose]: () => dropDatabase(name),
   };
+}
+
+/** `with (force)` would also terminate an autovacuum worker, which only a superuser may do. */
+export async function dropDatabase(name: string): Promise<void> {
+  const matches = await runQuery(DEV_DATABASE_URL, 'select from pg_database where datname = $1', [name]);
+  if (matches.length === 0) return;
+  await runQuery(DEV_DATABASE_URL, `alter database ${name} allow_connections false`);
+  await runQuery(
+    DEV_DATABASE_URL,
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+    [name],
+  );
+  await runQuery(DEV_DATABASE_URL, `drop database ${name}`);
 }
