@@ -1,6 +1,11 @@
 import { useQuery, type QueryClient } from '@tanstack/react-query';
 import { MINUTE_MS, SECOND_MS } from '@/lib/format/time';
-import { EMPTY_CACHED_WEATHER, refreshAirportWeather, useWeatherCache, type CachedWeather } from '@/stores/weatherCache';
+import {
+  EMPTY_CACHED_WEATHER,
+  refreshAirportWeather,
+  useWeatherCache,
+  type CachedWeather,
+} from '@/stores/weatherCache';
 import { useServices } from './useServices';
 
 const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
