@@ -1,16 +1,15 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type ProviderProps } from 'react-native-paper';
 import { PALETTES, type PaletteName } from './colors';
 import { FONTS } from './typography';
 
-export function createPaperTheme(paletteName: PaletteName): MD3Theme {
-  const baseTheme = paletteName === 'dim' ? MD3DarkTheme : MD3LightTheme;
+/** Does not extend `MD3DarkTheme` or `MD3LightTheme`: importing either puts every Paper component in the bundle. */
+export function createPaperTheme(paletteName: PaletteName): ProviderProps['theme'] {
   const colors = PALETTES[paletteName];
   return {
-    ...baseTheme,
+    dark: paletteName === 'dim',
     fonts: configureFonts({ config: { fontFamily: FONTS.semibold, fontWeight: 'normal', letterSpacing: 0 } }),
     colors: {
-      ...baseTheme.colors,
       primary: colors.accent,
       onPrimary: colors.onAccent,
       background: colors.background,
