@@ -43,7 +43,7 @@ function decodeRings(topology: CountryTopology): LandRing[] {
 
 const getCoarseRings = once(() => decodeRings(coarseTopology));
 // The detailed atlas is 3.6 MB, so it loads only when the map first zooms in.
-const loadDetailedRings = once(async () => decodeRings((await import('world-atlas/countries-10m.json')).default));
+const loadDetailedRings = once(async () => decodeRings((await import('./detailedTopology')).detailedTopology));
 
 /** Returns the outlines of all countries, from Natural Earth. */
 export function useLandRings(zoom: number): LandRing[] {
