@@ -28,13 +28,13 @@ export function createSimulatedNotifications(
   const linkListeners = new Set<(link: string) => void>();
   let initialLink: string | null = null;
 
-  function dismiss(id: string): void {
+  function dismissNotification(id: string): void {
     store.setState(({ delivered }) => ({ delivered: delivered.filter((notification) => notification.id !== id) }));
   }
 
-  function deliver({ notification, state }: AlertData): void {
+  function deliverAlert({ notification, state }: AlertData): void {
     if (store.getState().permission !== 'granted') return;
-    dismiss(notification.id);
+    dismissNotification(notification.id);
     store.setState(({ delivered, deliveryCount }) => ({
       delivered: [{ ...notification, state }, ...delivered],
       deliveryCount: deliveryCount + 1,
@@ -43,11 +43,11 @@ export function createSimulatedNotifications(
 
   return {
     store,
-    deliver,
+    deliver: deliverAlert,
     press(id) {
       const link = store.getState().delivered.find((notification) => notification.id === id)?.link;
       if (!link) return;
-      dismiss(id);
+      dismissNotification(id);
       if (linkListeners.size === 0) initialLink = link;
       linkListeners.forEach((listener) => listener(link));
     },
@@ -58,7 +58,7 @@ export function createSimulatedNotifications(
     },
     // Acts as a user who allows notifications there.
     openSystemSettings: async () => store.setState({ permission: 'granted' }),
-    show: async (notification) => deliver({ notification }),
+    show: async (notification) => deliverAlert({ notification }),
     listDelivered: async () =>
       store.getState().delivered.map(({ state, ...notification }) => ({ notification, state })),
     dismissAll: async () => store.setState({ delivered: [] }),

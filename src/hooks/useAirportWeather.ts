@@ -35,11 +35,11 @@ export function useAirportWeather(icao: string): AirportWeatherState {
     refetchOnWindowFocus: 'always',
   });
 
-  async function refresh(): Promise<void> {
+  async function refreshWeather(): Promise<void> {
     await refetch({ cancelRefetch: false });
   }
 
-  return { ...cachedWeather, isFetching, refresh };
+  return { ...cachedWeather, isFetching, refresh: refreshWeather };
 }
 
 /** Refreshes every airport that a mounted `useAirportWeather` shows. */

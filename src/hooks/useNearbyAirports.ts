@@ -31,11 +31,11 @@ export function useNearbyAirports(): NearbyAirportSearch {
     queryFn: () => loadNearbyState(location),
   });
 
-  async function locate(): Promise<void> {
+  async function locateUser(): Promise<void> {
     await location.requestPermission();
     await refetch();
   }
 
-  if (isFetching && data?.status !== 'granted') return { nearby: { status: 'loading' }, locate };
-  return { nearby: data ?? { status: 'unavailable' }, locate };
+  if (isFetching && data?.status !== 'granted') return { nearby: { status: 'loading' }, locate: locateUser };
+  return { nearby: data ?? { status: 'unavailable' }, locate: locateUser };
 }

@@ -29,15 +29,15 @@ export function setUpServerProcesses() {
     });
     const exit = once(child, 'exit');
     /** Resolves to the exit code once the process has ended. */
-    async function kill(signal: NodeJS.Signals) {
+    async function killProcess(signal: NodeJS.Signals) {
       child.kill(signal);
       const [exitCode] = await exit;
       return exitCode;
     }
-    onTestFinished(async () => void (await kill('SIGKILL')));
+    onTestFinished(async () => void (await killProcess('SIGKILL')));
 
     const url = `http://127.0.0.1:${port}`;
     await expect.poll(async () => (await fetch(`${url}/health`)).status, { timeout: START_TIMEOUT_MS }).toBe(200);
-    return { url, kill };
+    return { url, kill: killProcess };
   };
 }

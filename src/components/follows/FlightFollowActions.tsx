@@ -33,7 +33,7 @@ export function FlightFollowActions({ position, detail, children }: FlightFollow
   const follow = (): void => void enable({ showCard: true });
   const closeSheet = (): void => setIsSheetOpen(false);
 
-  function unfollow(): void {
+  function stopFollowingFlight(): void {
     disable('showCard');
     showUndoToast(`${subject.title} removed from your Lock Screen`, follow);
   }
@@ -46,7 +46,7 @@ export function FlightFollowActions({ position, detail, children }: FlightFollow
           icon={Check}
           label="Following"
           accessibilityHint="Stops following"
-          onPress={unfollow}
+          onPress={stopFollowingFlight}
         />
       ) : (
         <Button icon={Radio} label="Follow" accessibilityHint="Shows the flight on your Lock Screen" onPress={follow} />

@@ -33,9 +33,13 @@ export function useBoard(tab: BoardTab): BoardState {
     structuralSharing: false,
   });
 
-  async function refresh(): Promise<void> {
+  async function refreshBoard(): Promise<void> {
     await refetch({ cancelRefetch: false });
   }
 
-  return { flights: data ?? null, failure: isBoardUnavailable(error) ? 'unavailable' : getApiFailure(error), refresh };
+  return {
+    flights: data ?? null,
+    failure: isBoardUnavailable(error) ? 'unavailable' : getApiFailure(error),
+    refresh: refreshBoard,
+  };
 }

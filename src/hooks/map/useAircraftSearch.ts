@@ -28,7 +28,7 @@ export function useAircraftSearch(onSingleMatch: (aircraft: AircraftPosition) =>
     mutationFn: (query: string) => searchAircraft(api, query),
   });
 
-  function submit(text: string): void {
+  function submitSearch(text: string): void {
     const query = text.trim();
     if (query === '') return;
     mutate(query, {
@@ -48,7 +48,7 @@ export function useAircraftSearch(onSingleMatch: (aircraft: AircraftPosition) =>
     failure: isInvalidQueryError(error) ? null : getApiFailure(error),
     choices: data && data.length > 1 ? data : [],
     missedQuery: data?.length === 0 ? (variables ?? null) : null,
-    submit,
+    submit: submitSearch,
     reset,
   };
 }

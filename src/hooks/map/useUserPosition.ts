@@ -38,7 +38,7 @@ export function useUserPosition(camera: MapCameraControls, shouldLocateOnMount: 
     if (isLocatedOnMount) void getPositionAskingOnce(location).then((result) => showInitialResult(result));
   }, [isLocatedOnMount, location]);
 
-  async function locate(): Promise<void> {
+  async function locateUser(): Promise<void> {
     setIsLocating(true);
     await location.requestPermission();
     const result = await location.getPosition();
@@ -54,5 +54,5 @@ export function useUserPosition(camera: MapCameraControls, shouldLocateOnMount: 
     }
   }
 
-  return { position, isLocating, locate };
+  return { position, isLocating, locate: locateUser };
 }

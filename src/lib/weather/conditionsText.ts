@@ -22,12 +22,12 @@ const MIN_KILOMETRE_VISIBILITY_M = 5000;
 const SIXTEENTHS_PER_MILE = 16;
 const RVR_STEP_FT = 100;
 
-function qualify(value: string, unitLabel: string, qualifier: ValueQualifier | null): string {
+function formatQualifiedValue(value: string, unitLabel: string, qualifier: ValueQualifier | null): string {
   return `${qualifier === 'lessThan' ? '<' : ''}${value}${qualifier === 'moreThan' ? '+' : ''} ${unitLabel}`;
 }
 
 /** Rounds down, so that a converted visibility never looks better than the reported one. */
-function truncate(value: number): string {
+function formatTruncated(value: number): string {
   const factor = value < 1 ? 100 : value < 10 ? 10 : 1;
   return String(Math.floor(value * factor) / factor);
 }
@@ -45,7 +45,7 @@ function formatSixteenths(sixteenthCount: number): string {
 function formatMiles(visibilityM: number): string {
   const sixteenthCount = Math.round((visibilityM / METERS_PER_SM) * SIXTEENTHS_PER_MILE);
   const isExact = Math.round((sixteenthCount / SIXTEENTHS_PER_MILE) * METERS_PER_SM) === visibilityM;
-  return isExact ? formatSixteenths(sixteenthCount) : truncate(visibilityM / METERS_PER_SM);
+  return isExact ? formatSixteenths(sixteenthCount) : formatTruncated(visibilityM / METERS_PER_SM);
 }
 
 /** "600 m", "8 km", "10+ km" or "1 1/2 SM" */
@@ -54,10 +54,11 @@ export function formatVisibility(
   unit: VisibilityUnit,
   qualifier: ValueQualifier | null = null,
 ): string {
-  if (unit === 'sm') return qualify(formatMiles(visibilityM), 'SM', qualifier);
-  if (visibilityM >= MIN_KILOMETRE_VISIBILITY_M) return qualify(truncate(visibilityM / 1000), 'km', qualifier);
+  if (unit === 'sm') return formatQualifiedValue(formatMiles(visibilityM), 'SM', qualifier);
+  if (visibilityM >= MIN_KILOMETRE_VISIBILITY_M)
+    return formatQualifiedValue(formatTruncated(visibilityM / 1000), 'km', qualifier);
   const stepM = visibilityM < 1000 ? 25 : 100;
-  return qualify(formatInteger(Math.floor(visibilityM / stepM) * stepM), 'm', qualifier);
+  return formatQualifiedValue(formatInteger(Math.floor(visibilityM / stepM) * stepM), 'm', qualifier);
 }
 
 /** "1002" or "29.92". Hectopascals round down, as they do in a report. */
@@ -124,8 +125,12 @@ export function describeMetarBriefly(metar: MetarReport, units: Units): string {
 export function describeRunwayVisualRange(rvr: RunwayVisualRange, unit: VisibilityUnit): string {
   const formatRange = (rangeM: number, qualifier: ValueQualifier | null): string =>
     unit === 'sm'
-      ? qualify(formatInteger(Math.round(rangeM / METERS_PER_FT / RVR_STEP_FT) * RVR_STEP_FT), 'ft', qualifier)
-      : qualify(formatInteger(rangeM), 'm', qualifier);
+      ? formatQualifiedValue(
+          formatInteger(Math.round(rangeM / METERS_PER_FT / RVR_STEP_FT) * RVR_STEP_FT),
+          'ft',
+          qualifier,
+        )
+      : formatQualifiedValue(formatInteger(rangeM), 'm', qualifier);
   const upperText = rvr.maxRangeM === null ? '' : ` to ${formatRange(rvr.maxRangeM, rvr.maxQualifier)}`;
   return `Runway ${rvr.runway}: ${formatRange(rvr.rangeM, rvr.qualifier)}${upperText}${rvr.trend ? `, ${rvr.trend}` : ''}`;
 }

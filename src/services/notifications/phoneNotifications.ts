@@ -32,7 +32,7 @@ async function requestPermission(): Promise<NotificationPermission> {
   return granted ? 'granted' : 'denied';
 }
 
-async function show(notification: FollowNotification): Promise<void> {
+async function showNotification(notification: FollowNotification): Promise<void> {
   if ((await getPermission()) !== 'granted') return;
   await createChannel();
   await ExpoNotifications.scheduleNotificationAsync({
@@ -53,7 +53,7 @@ export const phoneNotifications: Notifications = {
   getPermission,
   requestPermission,
   openSystemSettings: () => Linking.openSettings(),
-  show,
+  show: showNotification,
   listDelivered: async () => compact((await ExpoNotifications.getPresentedNotificationsAsync()).map(parseAlertData)),
   dismissAll: () => ExpoNotifications.dismissAllNotificationsAsync(),
   getInitialLink: async () => consumeLink(ExpoNotifications.getLastNotificationResponse()),

@@ -24,12 +24,12 @@ export function startFollowScheduler(services: AppServices): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
-  async function sync(): Promise<void> {
+  async function syncAndReschedule(): Promise<void> {
     const nextCheckAtMs = await syncFollows(services);
     clearTimeout(timer);
     // A token without follows is a removal that has not reached the server yet.
     const hasWork = getEntries().length > 0 || useFollowStore.getState().registeredToken !== null;
-    if (hasWork && !isStopped) timer = setTimeout(sync, getIntervalMs(nextCheckAtMs));
+    if (hasWork && !isStopped) timer = setTimeout(syncAndReschedule, getIntervalMs(nextCheckAtMs));
   }
 
   async function handleMessage(message: PushMessage): Promise<void> {
@@ -39,25 +39,25 @@ export function startFollowScheduler(services: AppServices): () => void {
       return;
     }
     if (message.type === 'alert') adoptState(message.notification.followId, message.state);
-    await sync();
+    await syncAndReschedule();
   }
 
   const appStateSubscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') void sync();
+    if (state === 'active') void syncAndReschedule();
   });
   const unsubscribers = [
     pushGateway.onMessage(handleMessage),
-    lockScreen.subscribeToActivityTokens(() => void sync()),
+    lockScreen.subscribeToActivityTokens(() => void syncAndReschedule()),
     useFollowStore.subscribe(({ entries }, previous) => {
       if (isEqual(entries.map(getChoices), previous.entries.map(getChoices))) return;
       removeUnusedCards(lockScreen).catch(noop);
-      void sync();
+      void syncAndReschedule();
     }),
     useSettingsStore.subscribe(({ theme }, previous) => {
-      if (theme !== previous.theme) void redrawCards(lockScreen).then(sync);
+      if (theme !== previous.theme) void redrawCards(lockScreen).then(syncAndReschedule);
     }),
   ];
-  void sync();
+  void syncAndReschedule();
 
   return () => {
     isStopped = true;

@@ -11,8 +11,8 @@ import { findRunwayMentions } from './runway-mentions.js';
 import { classifyClauses, listRunways } from './runway-use.js';
 import { splitSentences } from './sentences.js';
 import { findSpans } from './spans.js';
-import { clipRanges, overlaps } from '../conditions/text-ranges.js';
-import { SENTENCE_END, type Token, tokenize } from './tokens.js';
+import { clipRanges, hasOverlap } from '../conditions/text-ranges.js';
+import { SENTENCE_END, type Token, splitIntoTokens } from './tokens.js';
 
 export interface AtisSource extends Pick<
   AtisReport,
@@ -46,7 +46,7 @@ export function decodeAtis(report: AtisSource): AtisReport {
   const spans = findSpans(upperCaseText, tokens, clauses, conditionReports);
   const runwayFacts = createRunwayFacts(clauses, conditionReports);
   const lines = splitSentences(upperCaseText, boilerplate).map((sentence): AtisLine => {
-    const isBoilerplate = boilerplate.some((range) => overlaps(range, sentence));
+    const isBoilerplate = boilerplate.some((range) => hasOverlap(range, sentence));
     return {
       text: getLineText(text, sentence),
       spans: clipRanges(spans, sentence),
@@ -80,8 +80,8 @@ function collapseWhitespace(text: string): string {
 
 /** Turns the header into a sentence end, so that the ARR of `ATIS ARR I` is no cue for a runway. */
 function tokenizeBody(text: string, boilerplate: TextRange[]): Token[] {
-  return tokenize(text).map((token) =>
-    boilerplate.some((range) => overlaps(range, token)) ? { ...token, word: SENTENCE_END } : token,
+  return splitIntoTokens(text).map((token) =>
+    boilerplate.some((range) => hasOverlap(range, token)) ? { ...token, word: SENTENCE_END } : token,
   );
 }
 

@@ -4,7 +4,7 @@ import type { AtisFact, AtisTopic } from './atis.schema.js';
 import type { ConditionReport } from './condition-codes.js';
 import { type ClassifiedClause, isActive } from './runway-use.js';
 import { findGaps, sortRanges } from '../conditions/text-ranges.js';
-import { tokenize } from './tokens.js';
+import { splitIntoTokens } from './tokens.js';
 import { APPROACH_TYPE, STATEMENT_WORD } from './vocabulary.js';
 import { findWeatherSections } from './weather-sections.js';
 
@@ -77,7 +77,7 @@ function describeClause(range: TextRange, words: string[], runwayFacts: AtisFact
 }
 
 function getWords(text: string): string[] {
-  return tokenize(text)
+  return splitIntoTokens(text)
     .map(({ word }) => word)
     .filter((word) => /\w/.test(word));
 }

@@ -21,7 +21,7 @@ const TOKEN_PATTERNS = [
 const TOKEN = new RegExp(TOKEN_PATTERNS.map(({ source }) => source).join('|'), 'g');
 
 /** Splits upper-case `text` into canonical words. Line breaks count as spaces: datalink wraps anywhere. */
-export function tokenize(text: string): Token[] {
+export function splitIntoTokens(text: string): Token[] {
   return [...text.matchAll(TOKEN)].map(({ 0: spelling, index }) => ({
     word: getCanonicalWord(spelling.replace(/(?<=.)[\s-]/, '')),
     start: index,

@@ -5,14 +5,14 @@ export function findRanges(text: string, pattern: RegExp): TextRange[] {
   return [...text.matchAll(pattern)].map(({ 0: match, index }) => ({ start: index, end: index + match.length }));
 }
 
-export function overlaps(first: TextRange, second: TextRange): boolean {
+export function hasOverlap(first: TextRange, second: TextRange): boolean {
   return first.start < second.end && second.start < first.end;
 }
 
 /** Returns the parts of `ranges` that lie in `bounds`, with offsets relative to its start. */
 export function clipRanges<Range extends TextRange>(ranges: Range[], bounds: TextRange): Range[] {
   return ranges
-    .filter((range) => overlaps(range, bounds))
+    .filter((range) => hasOverlap(range, bounds))
     .map((range) => ({
       ...range,
       start: Math.max(range.start, bounds.start) - bounds.start,
