@@ -50,18 +50,18 @@ function getOutcode({ x, y }: WorldPoint, bounds: WorldBounds, margin: number): 
 /** Drops the points that do not change what is drawn inside `bounds`. */
 function simplifyRing({ points }: LandRing, bounds: WorldBounds, worldSizePt: number): WorldPoint[] {
   const margin = CLIP_MARGIN_PT / worldSizePt;
-  const kept: WorldPoint[] = [];
+  const retainedPoints: WorldPoint[] = [];
   points.forEach((point, index) => {
-    const [previous, next] = [kept.at(-1), points[index + 1]];
+    const [previous, next] = [retainedPoints.at(-1), points[index + 1]];
     if (previous && next) {
       const isHidden =
         getOutcode(previous, bounds, margin) & getOutcode(point, bounds, margin) & getOutcode(next, bounds, margin);
       const stepPt = (Math.abs(point.x - previous.x) + Math.abs(point.y - previous.y)) * worldSizePt;
       if (isHidden || stepPt < MIN_STEP_PT) return;
     }
-    kept.push(point);
+    retainedPoints.push(point);
   });
-  return kept;
+  return retainedPoints;
 }
 
 function hasOverlap(first: WorldBounds, second: WorldBounds): boolean {
